@@ -1,0 +1,5 @@
+export type HapticPattern = 'tick' | 'caution' | 'danger';
+
+export interface Haptics {
+  playHaptic(pattern: HapticPattern): void;
+}

@@ -1,0 +1,6 @@
+import type { Unsubscribe } from '../Unsubscribe';
+
+export interface AppLifecycle {
+  /** Calls `listener` with the current state, and again on each change. */
+  subscribe(listener: (isForeground: boolean) => void): Unsubscribe;
+}
