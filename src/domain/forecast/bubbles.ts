@@ -1,0 +1,62 @@
+import {
+  isInEffectAt,
+  LEVEL_BY_SEVERITY,
+  listAlertsAtDistance,
+} from '../alert/effect';
+import type { Alert } from '../alert/types';
+import { getWorseLevel } from '../hazard/levels';
+import type { DisplayLevel, Level } from '../hazard/types';
+import type { BubblePoint } from '../route/types';
+import type { VehicleType } from '../settings/types';
+import type { EpochMs } from '../time/units';
+import { type Conditions, getConditions } from './conditions';
+import { getEta, type RouteWeather } from './routeWeather';
+import type { Measurements } from './types';
+
+/** The weather at one point of a route when the driver reaches it. */
+export interface Bubble
+  extends BubblePoint,
+    Measurements,
+    Omit<Conditions, 'measurements' | 'level'> {
+  eta: EpochMs;
+  iceRisk: boolean;
+  /** The official alerts in effect here at `eta`. */
+  alerts: Alert[];
+  /** The worst level of `risks` and `alerts`. */
+  level: Level;
+  displayLevel: DisplayLevel;
+}
+
+export function computeBubbles(
+  weather: RouteWeather,
+  departure: EpochMs,
+  vehicleType: VehicleType,
+): Bubble[] {
+  return weather.points.map(point => {
+    const eta = getEta(point, departure);
+    const { measurements, ...conditions } = getConditions(
+      weather.forecasts[point.index],
+      eta,
+      point.bearingDeg,
+      vehicleType,
+    );
+    const alerts = listAlertsAtDistance(
+      weather.alerts.crossings,
+      point.distanceFromStartM,
+    ).filter(alert => isInEffectAt(alert, eta));
+    const level = alerts
+      .map(alert => LEVEL_BY_SEVERITY[alert.severity])
+      .reduce(getWorseLevel, conditions.level);
+    return {
+      ...point,
+      ...measurements,
+      ...conditions,
+      eta,
+      iceRisk: conditions.risks.some(risk => risk.kind === 'ice'),
+      alerts,
+      level,
+      displayLevel:
+        level === 'none' && !conditions.isComplete ? 'unknown' : level,
+    };
+  });
+}
