@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import type { DisplayLevel } from '../../domain/hazard/types';
+import type { Place } from '../../domain/route/types';
 import type { SurfaceIcon } from '../surfaces/SurfaceSnapshot';
 
 /** What the platform's templates draw over the map. */
@@ -7,7 +8,8 @@ export interface CarContent {
   /** Null when no trip is active. */
   trip: {
     tripId: string;
-    destinationName: string;
+    origin: Place;
+    destination: Place;
     remainingM: number;
     remainingS: number;
     /** IANA name of the destination's time zone. */
@@ -19,8 +21,6 @@ export interface CarContent {
   headline: string;
   /** "Arrive 3:56 PM · radar 9:40 AM" */
   detailText: string;
-  /** Distance to the next hazard. Null inside it and without one. */
-  hazardDistanceM: number | null;
   usesMiles: boolean;
   isRadarOn: boolean;
   labels: { endTrip: string; radar: string };
