@@ -44,13 +44,14 @@ function readColumn(
   { rowOffset, limits: [min, max] }: Column,
   hourCount: number,
 ): (number | null)[] {
-  const values = new Array<number | null>(hourCount);
+  const values = rows.slice(rowOffset, rowOffset + hourCount);
   for (let hour = 0; hour < hourCount; hour++) {
-    const value = rows[hour + rowOffset];
-    values[hour] =
-      typeof value === 'number' && value >= min && value <= max ? value : null;
+    const value = values[hour];
+    if (typeof value !== 'number' || value < min || value > max) {
+      values[hour] = null;
+    }
   }
-  return values;
+  return values as (number | null)[];
 }
 
 export function buildSeries(

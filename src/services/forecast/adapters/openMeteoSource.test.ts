@@ -27,7 +27,7 @@ function createSource(options = {}) {
   return createOpenMeteoSource({
     httpClient: createHttpClient(),
     baseUrl: server.url,
-    getTime: () => Date.parse('2027-01-11T12:30Z'),
+    clock: { getTime: () => Date.parse('2027-01-11T12:30Z') },
     ...options,
   });
 }

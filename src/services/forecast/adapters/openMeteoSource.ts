@@ -6,6 +6,7 @@ import {
   HOUR_MS,
   type EpochMs,
 } from '../../../domain/time/units';
+import type { Clock } from '../../clock/Clock';
 import type { HttpClient } from '../../http/adapters/httpClient';
 import { parseErrorBody } from '../../http/adapters/parseJson';
 import type {
@@ -31,9 +32,9 @@ const COORDINATE_DECIMALS = 2;
 
 interface OpenMeteoOptions {
   httpClient: HttpClient;
+  clock: Pick<Clock, 'getTime'>;
   baseUrl: string;
   apiKey?: string;
-  getTime(): EpochMs;
 }
 
 function clampRequest(request: ForecastRequest, now: EpochMs): ForecastRequest {
@@ -72,9 +73,9 @@ function buildParams(requests: ForecastRequest[]) {
 
 export function createOpenMeteoSource({
   httpClient,
+  clock,
   baseUrl,
   apiKey,
-  getTime,
 }: OpenMeteoOptions): ForecastSource {
   async function fetchBatch(
     requests: ForecastRequest[],
@@ -108,7 +109,7 @@ export function createOpenMeteoSource({
 
   return {
     async fetchForecasts(requests) {
-      const now = getTime();
+      const now = clock.getTime();
       const clampedRequests = requests.map(request =>
         clampRequest(request, now),
       );

@@ -42,18 +42,18 @@ function ensureSegment(step: Step): Step {
 
 export function buildLegPath(leg: Leg): RoutePath {
   const steps = [ensureSegment(leg.steps[0]), ...leg.steps.slice(1)];
-  const geometry = [steps[0].line[0]];
   const roads: Road[] = [];
+  let segmentCount = 0;
   for (const { line, roadName } of steps) {
     if (line.length > 1) {
-      roads.push({ startIndex: geometry.length - 1, name: roadName });
+      roads.push({ startIndex: segmentCount, name: roadName });
     }
-    for (let index = 1; index < line.length; index++) {
-      geometry.push(line[index]);
-    }
+    segmentCount += line.length - 1;
   }
 
-  const segmentCount = geometry.length - 1;
+  const geometry = steps[0].line
+    .slice(0, 1)
+    .concat(...steps.map(step => step.line.slice(1)));
   const weights =
     leg.annotatedDurationsS.length === segmentCount
       ? leg.annotatedDurationsS
