@@ -1,0 +1,64 @@
+import type { ComponentType } from 'react';
+import { AppRegistry } from 'react-native';
+import { createApp } from '../../src/app/createApp';
+import { createPreviewServices } from './createPreviewServices';
+import { getPanelElement, setLandscape } from './frame';
+import { ControlPanel } from './panel/ControlPanel';
+import { runSteps, waitUntil, waitUntilSettled } from './runSteps';
+import type { PreviewContext } from './Scenario';
+import { getRequestedScenario } from './scenarioList';
+
+declare global {
+  interface Window {
+    /** For browser tests and the developer console. */
+    preview: PreviewContext;
+  }
+}
+
+/** `AppRegistry` also copies React Native's styles into the document of `rootTag`. */
+function mountComponent(
+  name: string,
+  Component: ComponentType,
+  rootTag: HTMLElement,
+) {
+  AppRegistry.registerComponent(name, () => Component);
+  AppRegistry.runApplication(name, { rootTag });
+}
+
+async function launchApp() {
+  const scenario = getRequestedScenario();
+  const { fakes, services } = await createPreviewServices(scenario);
+  const { App, stores, navigation, whenReady } = createApp(services);
+  const context = { services: fakes, stores, navigation };
+  window.preview = context;
+
+  setLandscape(scenario?.isLandscape ?? false);
+  const appElement = document.createElement('div');
+  appElement.id = 'app';
+  document.body.append(appElement);
+  mountComponent('app', App, appElement);
+
+  const panelElement = getPanelElement();
+  if (panelElement) {
+    const Panel = () => <ControlPanel context={context} scenario={scenario} />;
+    mountComponent('panel', Panel, panelElement);
+  }
+
+  await whenReady;
+  await waitUntil(() => navigation.isReady(), 'the navigator to mount');
+  await scenario?.setUpApp?.(context);
+  await runSteps(scenario?.steps ?? [], context);
+  await waitUntilSettled();
+}
+
+/** Sets `data-preview` on the root element to `ready`, or to the error's message. */
+export async function startPreview() {
+  const { dataset } = document.documentElement;
+  try {
+    await launchApp();
+    dataset.preview = 'ready';
+  } catch (error) {
+    dataset.preview = String(error);
+    throw error;
+  }
+}
