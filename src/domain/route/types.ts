@@ -89,6 +89,8 @@ export interface Route extends Itinerary {
   name: string;
   createdAt: EpochMs;
   updatedAt: EpochMs;
+  /** Changes with each save, and names the stored path and forecast. */
+  revisionId: string;
   distanceM: number;
   durationS: number;
   lastDeparture: EpochMs;
