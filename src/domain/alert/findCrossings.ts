@@ -1,7 +1,11 @@
 import type { Polygon } from '../geo/types';
 import type { SampledRoute } from '../route/types';
 import { findIntersections } from './findIntersections';
-import { createLineIndex, isInsideRing, type LineIndex } from './lineIndex';
+import {
+  createLineIndex,
+  isInsideRing,
+  type LineIndex,
+} from '../geo/lineIndex';
 import type { Alert, AlertCrossing, DistanceRange } from './types';
 
 /** Adjacent zones are simplified separately, which leaves gaps between them. */

@@ -1,4 +1,4 @@
-import { findLeaves, type Box, type LineIndex } from './lineIndex';
+import { findLeaves, type Box, type LineIndex } from '../geo/lineIndex';
 
 /** Keeps an intersection at a vertex that rounding moves off both of its segments. */
 const FRACTION_TOLERANCE = 1e-9;

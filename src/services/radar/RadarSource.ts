@@ -19,6 +19,8 @@ export interface RadarSource {
   /** The longest history that the source lists. */
   maxHistoryMs: number;
   coversPoint(point: LatLng): boolean;
+  /** True where the tiles show a satellite or model estimate instead of radar. */
+  isEstimatedAt?(point: LatLng): boolean;
   /** Resolves with observed and nowcast frames, oldest first. */
   fetchFrames(query: RadarQuery): Promise<RadarFrame[]>;
   /** Rejects unless the tile of `frame` that contains `point` is an image. */

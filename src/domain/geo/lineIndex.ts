@@ -1,5 +1,5 @@
-import { unwrapLongitude } from '../geo/measure';
-import type { LatLng } from '../geo/types';
+import { unwrapLongitude } from './measure';
+import type { LatLng } from './types';
 
 const SEGMENTS_PER_LEAF = 32;
 
