@@ -16,8 +16,8 @@ const CANADA_MAX_RADAR_LAT_DEG = 58;
 /** Where LibreWXR has radar outside the US and Canada, approximately. */
 const LIBREWXR_RADAR_BOUNDS: Bounds[] = [
   [-11, 42, 19, 60], // Western and central Europe
-  [-10, 36, 4.5, 42], // Iberia
-  [8, 36.5, 18.6, 42], // Italy
+  [-10, 36, -2, 42], // Western Iberia
+  [-2, 37.2, 18.6, 42], // Eastern Spain and Italy
   [19, 45, 23.5, 55], // Eastern Poland, Slovakia and Hungary
   [20.5, 43.6, 29.7, 48.3], // Romania
   [19, 55, 28, 60], // The Baltic states
