@@ -3,7 +3,7 @@ import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 
 const PORT = Number(process.env.PORT ?? 5199);
-const VITE_OPTIONS = '--config dev/vite.config.mts --logLevel warn';
+const VITE_OPTIONS = '--config dev/vite.config.mts --logLevel error';
 const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
 
 function findChromium(): string {

@@ -6,6 +6,8 @@ import {
 } from '../fakes/createFakeServices';
 import { loadSampleData } from '../sampleData/loadSampleData';
 import { createBrowserStorage } from './createBrowserStorage';
+import { createLiveServices } from './createLiveServices';
+import { IS_LIVE } from './frame';
 import { createMapRenderer } from './map/createMapRenderer';
 import { OFFLINE_BASEMAP } from './map/offlineBasemap';
 import { serveRadarTiles } from './map/serveRadarTiles';
@@ -54,7 +56,7 @@ function persistLocationPermission({ location }: FakeServices) {
   );
 }
 
-/** A scenario has a stopped clock and storage in memory. */
+/** A scenario has a stopped clock, storage in memory and no live adapter. */
 export async function createPreviewServices(
   scenario: Scenario | null,
 ): Promise<PreviewServices> {
@@ -67,5 +69,7 @@ export async function createPreviewServices(
   runClock(fakes);
   persistLocationPermission(fakes);
   const services = { ...fakes, storage: createBrowserStorage() };
-  return { fakes, services };
+  return IS_LIVE
+    ? { fakes, services: { ...services, ...createLiveServices() } }
+    : { fakes, services };
 }

@@ -1,3 +1,8 @@
+/** A scenario uses sample data in every mode. */
+export const IS_LIVE =
+  import.meta.env.MODE === 'live' &&
+  !new URLSearchParams(window.location.search).get('scenario');
+
 export const isWidePage = () =>
   window.matchMedia('(min-width: 780px) and (min-height: 520px)').matches;
 
@@ -26,4 +31,11 @@ export const getPanelElement = () =>
 /** Called in the app's window. */
 export function setLandscape(isLandscape: boolean) {
   window.frameElement?.classList.toggle('landscape', isLandscape);
+}
+
+export function showError(message: string) {
+  const element = document.createElement('p');
+  element.className = 'preview-error';
+  element.textContent = message;
+  document.body.append(element);
 }

@@ -55,6 +55,14 @@ body {
   top: max(0px, 14px - env(safe-area-inset-top));
 }
 
+.preview-error {
+  position: fixed;
+  inset: auto 0 0;
+  margin: 0;
+  padding: 16px;
+  background: #300c12;
+}
+
 .framed {
   display: flex;
   height: 100vh;

@@ -2,7 +2,7 @@ import type { ComponentType } from 'react';
 import { AppRegistry } from 'react-native';
 import { createApp } from '../../src/app/createApp';
 import { createPreviewServices } from './createPreviewServices';
-import { getPanelElement, setLandscape } from './frame';
+import { getPanelElement, setLandscape, showError } from './frame';
 import { ControlPanel } from './panel/ControlPanel';
 import { runSteps, waitUntil, waitUntilSettled } from './runSteps';
 import type { PreviewContext } from './Scenario';
@@ -59,6 +59,7 @@ export async function startPreview() {
     dataset.preview = 'ready';
   } catch (error) {
     dataset.preview = String(error);
+    showError(String(error));
     throw error;
   }
 }

@@ -47,19 +47,21 @@ function createSegment(
 function buildGraph() {
   const graph = createGraph<LatLng, Segment>();
   const vertices: LatLng[] = [];
-  for (const { ref, isInterstate, line } of HIGHWAYS.flatMap(
-    ({ sections }) => sections,
-  )) {
+  for (const { ref, isInterstate, sections } of HIGHWAYS) {
     const speedKmh = isInterstate ? INTERSTATE_SPEED_KMH : HIGHWAY_SPEED_KMH;
-    const ids = line.map(vertex => graph.addNode(getNodeId(vertex), vertex).id);
-    for (let index = 1; index < line.length; index++) {
-      graph.addLink(
-        ids[index - 1],
-        ids[index],
-        createSegment(line[index - 1], line[index], ref, speedKmh),
+    for (const line of sections) {
+      const ids = line.map(
+        vertex => graph.addNode(getNodeId(vertex), vertex).id,
       );
+      for (let index = 1; index < line.length; index++) {
+        graph.addLink(
+          ids[index - 1],
+          ids[index],
+          createSegment(line[index - 1], line[index], ref, speedKmh),
+        );
+      }
+      vertices.push(...line);
     }
-    vertices.push(...line);
   }
   return { graph, vertices };
 }

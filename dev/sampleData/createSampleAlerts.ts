@@ -4,6 +4,8 @@ import { HOUR_MS, type EpochMs } from '../../src/domain/time/units';
 import { SNOW_CELL, WIND_CELL, type WeatherCell } from './storm';
 
 const CREDIT = 'National Weather Service';
+/** Narrower than the wind cell, so that a crosswind hazard starts before the warning. */
+const WARNING_HALF_WIDTH_DEG = 0.42;
 
 /** East and north offsets from a cell's centre, in units of its half-size. */
 const OUTLINE = [
@@ -45,7 +47,9 @@ export function createSampleAlerts(startTime: EpochMs): Alert[] {
       credit: CREDIT,
       onset: getTime(-3),
       ends: getTime(WIND_CELL.endHour + 2),
-      polygons: [buildPolygon(WIND_CELL)],
+      polygons: [
+        buildPolygon({ ...WIND_CELL, halfWidthDeg: WARNING_HALF_WIDTH_DEG }),
+      ],
     },
     {
       id: 'sample-winter-storm-watch',

@@ -130,7 +130,7 @@ export function createWeatherField(startTime: EpochMs) {
       16 +
       7 * windNoise +
       70 * Math.max(0, windNoise - 0.55) * getRandomWeight(point, hour);
-    const gustKmh = interpolate(randomGustKmh, 76, windStrength);
+    const gustKmh = interpolate(randomGustKmh, 80, windStrength);
     const randomDirDeg =
       265 + 70 * sampleNoise(NOISE_SLICES.direction, 12, point, hour);
 

@@ -14,13 +14,6 @@ export const TOWNS = [...usHighways.towns].sort(
   (first, second) => second.population - first.population,
 );
 
-/** The road between two consecutive points of a highway. */
-export interface HighwaySection {
-  ref: string;
-  isInterstate: boolean;
-  line: LatLng[];
-}
-
 function getUnitDirection(from: LatLng, to: LatLng): LatLng {
   const length = Math.hypot(to.lat - from.lat, to.lon - from.lon);
   return {
@@ -55,13 +48,12 @@ export const HIGHWAYS = usHighways.highways.map(({ ref, points }) => {
   const coordinates = points.map(point =>
     typeof point === 'string' ? townsByLabel[point] : point,
   );
-  const isInterstate = ref.startsWith('I-');
-  const sections: HighwaySection[] = coordinates
-    .slice(1)
-    .map((_, index) => ({
-      ref,
-      isInterstate,
-      line: buildCurve(coordinates, index),
-    }));
-  return { ref, isInterstate, sections };
+  return {
+    ref,
+    isInterstate: ref.startsWith('I-'),
+    /** One line for each pair of consecutive points. */
+    sections: coordinates
+      .slice(1)
+      .map((_, index) => buildCurve(coordinates, index)),
+  };
 });

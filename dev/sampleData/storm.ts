@@ -47,8 +47,8 @@ const TODAY = { startHour: -8, endHour: 8 };
 
 export const WIND_CELL: WeatherCell = {
   ...TODAY,
-  center: { lat: 41.45, lon: -105.9 },
-  halfWidthDeg: 0.5,
+  center: { lat: 41.45, lon: -105.95 },
+  halfWidthDeg: 0.7,
   halfHeightDeg: 1,
   skew: 0.6,
   eastwardDegPerHour: 0.01,
@@ -118,7 +118,17 @@ export const PRECIPITATION_CELLS: { cell: WeatherCell; peakMmH: number }[] = [
       halfHeightDeg: 1.6,
     },
   },
-  // A shower on I-70.
+  // A heavy shower on US-40.
+  {
+    peakMmH: 11,
+    cell: {
+      ...FRONT,
+      center: { lat: 40.5, lon: -107.8 },
+      halfWidthDeg: 0.26,
+      halfHeightDeg: 0.22,
+    },
+  },
+  // A light shower on I-70.
   {
     peakMmH: 2.4,
     cell: {

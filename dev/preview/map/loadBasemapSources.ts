@@ -20,9 +20,6 @@ import { HIGHWAYS, TOWNS } from '../../sampleData/highways';
 type Atlas = Topology<Record<string, GeometryCollection>>;
 type Areas = FeatureCollection<Polygon | MultiPolygon>;
 
-/** A highway has one shield for this many sections. */
-const SHIELD_INTERVAL = 3;
-
 const fetchTopology = async (url: string): Promise<Atlas> =>
   (await fetch(url)).json();
 
@@ -90,23 +87,14 @@ function buildStateNames({ features }: Areas): Feature[] {
 }
 
 function buildHighwayFeatures(): Feature[] {
-  return HIGHWAYS.flatMap(({ ref, isInterstate, sections }) => {
-    const lines = sections.map(({ line }) =>
+  return HIGHWAYS.map(({ ref, isInterstate, sections }) => {
+    const coordinates = sections.flatMap(line =>
       line.map(({ lat, lon }) => [lon, lat]),
     );
-    const shields = lines.map((line, index) =>
-      createFeature(
-        { type: 'Point', coordinates: line[Math.floor(line.length / 2)] },
-        { ref, isInterstate, isSparse: index % (2 * SHIELD_INTERVAL) === 1 },
-      ),
+    return createFeature(
+      { type: 'LineString', coordinates },
+      { ref, isInterstate },
     );
-    return [
-      createFeature(
-        { type: 'LineString', coordinates: lines.flat() },
-        { isInterstate },
-      ),
-      ...shields.filter((_, index) => index % SHIELD_INTERVAL === 1),
-    ];
   });
 }
 

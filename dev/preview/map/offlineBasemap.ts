@@ -16,6 +16,22 @@ const IS_INTERSTATE: ExpressionSpecification = [
   true,
 ];
 const POPULATION: ExpressionSpecification = ['get', 'population'];
+const CITY_POPULATION = 50_000;
+const MIN_POPULATION_BY_ZOOM: ExpressionSpecification = [
+  'step',
+  ['zoom'],
+  600_000,
+  3,
+  150_000,
+  4,
+  8000,
+  5,
+  4000,
+  6,
+  0,
+];
+/** maplibre-gl takes the weight from the first name and the family from the second. */
+const LABEL_FONT = ['Roboto Medium', 'Roboto'];
 
 const GROUND_LAYERS: LayerSpecification[] = [
   {
@@ -88,59 +104,67 @@ const GROUND_LAYERS: LayerSpecification[] = [
   },
 ];
 
+function createTownLayer(
+  id: string,
+  filter: ExpressionSpecification,
+  color: string,
+): LayerSpecification {
+  return {
+    id,
+    type: 'symbol',
+    source: 'towns',
+    filter: ['all', filter, ['>=', POPULATION, MIN_POPULATION_BY_ZOOM]],
+    layout: {
+      'symbol-sort-key': ['-', POPULATION],
+      'icon-image': TOWN_DOT_IMAGE,
+      'icon-size': ['step', POPULATION, 0.7, CITY_POPULATION, 1],
+      'icon-padding': 8,
+      'text-field': ['get', 'name'],
+      'text-font': LABEL_FONT,
+      'text-size': [
+        'step',
+        POPULATION,
+        10.5,
+        CITY_POPULATION,
+        11.5,
+        180_000,
+        13,
+      ],
+      'text-variable-anchor': ['top', 'bottom', 'left', 'right'],
+      'text-radial-offset': 0.45,
+      'text-max-width': 6,
+      'text-padding': 4,
+    },
+    paint: { ...LABEL_HALO, 'text-color': color, 'icon-opacity': 0.8 },
+  };
+}
+
 /** A later layer wins a label collision. */
 const LABEL_LAYERS: LayerSpecification[] = [
+  createTownLayer(
+    'basemap-towns',
+    ['<', POPULATION, CITY_POPULATION],
+    mapColors.regionLabel,
+  ),
   {
     id: 'basemap-shields',
     type: 'symbol',
     source: 'highways',
     minzoom: 4,
-    filter: [
-      'all',
-      ['has', 'ref'],
-      [
-        'step',
-        ['zoom'],
-        ['all', IS_INTERSTATE, ['==', ['get', 'isSparse'], true]],
-        6,
-        true,
-      ],
-    ],
-    layout: { 'icon-image': ['get', 'ref'], 'icon-padding': 8 },
-  },
-  {
-    id: 'basemap-towns',
-    type: 'symbol',
-    source: 'towns',
-    filter: [
-      '>=',
-      POPULATION,
-      ['step', ['zoom'], 600_000, 3, 150_000, 4, 8000, 5, 4000, 6, 0],
-    ],
+    filter: ['any', IS_INTERSTATE, ['>=', ['zoom'], 6]],
     layout: {
-      'symbol-sort-key': ['-', POPULATION],
-      'icon-image': TOWN_DOT_IMAGE,
-      'icon-size': ['step', POPULATION, 0.7, 50_000, 1],
-      'text-field': ['get', 'name'],
-      'text-font': ['Roboto Medium', 'Roboto'],
-      'text-size': ['step', POPULATION, 10.5, 50_000, 12, 180_000, 13],
-      'text-variable-anchor': ['top', 'bottom', 'left', 'right'],
-      'text-radial-offset': 0.55,
-      'text-max-width': 7,
-      'text-padding': 7,
-    },
-    paint: {
-      ...LABEL_HALO,
-      'text-color': [
-        'step',
-        POPULATION,
-        mapColors.regionLabel,
-        50_000,
-        mapColors.label,
-      ],
-      'icon-opacity': 0.8,
+      'symbol-placement': 'line',
+      'symbol-spacing': 190,
+      'icon-image': ['get', 'ref'],
+      'icon-rotation-alignment': 'viewport',
+      'icon-size': 0.9,
     },
   },
+  createTownLayer(
+    'basemap-cities',
+    ['>=', POPULATION, CITY_POPULATION],
+    mapColors.label,
+  ),
   {
     id: 'basemap-state-names',
     type: 'symbol',
@@ -149,7 +173,7 @@ const LABEL_LAYERS: LayerSpecification[] = [
     maxzoom: 7,
     layout: {
       'text-field': ['get', 'name'],
-      'text-font': ['Roboto Medium', 'Roboto'],
+      'text-font': LABEL_FONT,
       'text-size': 11,
       'text-transform': 'uppercase',
       'text-letter-spacing': 0.3,

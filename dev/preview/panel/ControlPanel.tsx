@@ -1,4 +1,5 @@
 import { SAMPLE_DATA_ATTRIBUTION } from '../../sampleData/highways';
+import { IS_LIVE } from '../frame';
 import type { PreviewContext, Scenario } from '../Scenario';
 import { DeviceSection } from './DeviceSection';
 import { FailureSection } from './FailureSection';
@@ -10,13 +11,12 @@ interface ControlPanelProps {
 }
 
 export function ControlPanel({ context, scenario }: ControlPanelProps) {
-  const usesSampleData = import.meta.env.MODE !== 'live';
   return (
     <div className="panel">
       <h1>Milecast preview</h1>
       <ScenarioSection scenario={scenario} />
       <DeviceSection services={context.services} />
-      {usesSampleData && (
+      {!IS_LIVE && (
         <>
           <FailureSection services={context.services} />
           <p className="panel-note">
