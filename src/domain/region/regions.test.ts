@@ -56,6 +56,8 @@ describe('country outlines', () => {
     ['Monterrey', 25.69, -100.32],
     ['Havana', 23.11, -82.37],
     ['Bimini', 25.73, -79.28],
+    ['Road Town', 18.43, -64.62],
+    ['Saint-Pierre', 46.78, -56.18],
     ['Nuuk', 64.18, -51.72],
     ['Provideniya', 64.42, -173.23],
     ['Paris', 48.86, 2.35],

@@ -46,7 +46,7 @@ const DIXON_ENTRANCE_BORDER = createLine(
   [-134, 54.5],
 );
 
-// An outline follows land borders to about 2 km. Along a coast it runs offshore.
+// An outline follows land borders to a few kilometres. Along a coast it runs offshore.
 
 const CONTIGUOUS_US_OUTLINE = createOutline(
   SALISH_SEA_BORDER,
@@ -77,11 +77,16 @@ const CANADA_OUTLINE = createOutline(
 
 const US_ISLAND_BOUNDS: Bounds[] = [
   [-161, 18.5, -154.5, 22.5], // Hawaii
-  [-68, 17.6, -64.55, 18.6], // Puerto Rico and the Virgin Islands
+  [-68, 17.8, -64.8, 18.6], // Puerto Rico and St. Thomas
+  [-65, 17.6, -64.5, 17.9], // St. Croix
+  [-64.8, 18.28, -64.65, 18.37], // St. John
   [144.4, 13, 146.2, 15.5], // Guam, Rota, Tinian and Saipan
 ];
 
 const AMERICAN_SAMOA_BOUNDS: Bounds = [-171, -14.6, -169.3, -14];
+
+/** French territory inside the outline of Canada. */
+const SAINT_PIERRE_BOUNDS: Bounds = [-56.5, 46.7, -56.1, 47.2];
 
 export function isInContiguousUs(point: LatLng): boolean {
   return isInsideRing(CONTIGUOUS_US_OUTLINE, point);
@@ -101,7 +106,10 @@ export function isInUs(point: LatLng): boolean {
 }
 
 export function isInCanada(point: LatLng): boolean {
-  return isInsideRing(CANADA_OUTLINE, point);
+  return (
+    isInsideRing(CANADA_OUTLINE, point) &&
+    !containsPoint(SAINT_PIERRE_BOUNDS, point)
+  );
 }
 
 /** Tests `point` and the four points `marginDeg` north, east, south and west of it. */
