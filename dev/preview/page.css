@@ -17,6 +17,7 @@
 }
 
 body {
+  height: 100vh;
   margin: 0;
   overflow: hidden;
   background: #06070f;
@@ -65,7 +66,6 @@ body {
 
 .framed {
   display: flex;
-  height: 100vh;
   align-items: center;
   justify-content: safe center;
   gap: 40px;

@@ -33,7 +33,7 @@ function MapContent(props: MapContentProps) {
   );
   const handleMoveStart = useEffectEvent(
     (event: { originalEvent?: unknown }) => {
-      if (event.originalEvent instanceof UIEvent) {
+      if (event.originalEvent) {
         heldCamera.current = null;
         props.onUserMove?.();
       }

@@ -160,11 +160,6 @@ const LABEL_LAYERS: LayerSpecification[] = [
       'icon-size': 0.9,
     },
   },
-  createTownLayer(
-    'basemap-cities',
-    ['>=', POPULATION, CITY_POPULATION],
-    mapColors.label,
-  ),
   {
     id: 'basemap-state-names',
     type: 'symbol',
@@ -178,6 +173,8 @@ const LABEL_LAYERS: LayerSpecification[] = [
       'text-transform': 'uppercase',
       'text-letter-spacing': 0.3,
       'text-max-width': 9,
+      'text-variable-anchor': ['center', 'top', 'bottom'],
+      'text-radial-offset': 1.5,
     },
     paint: {
       ...LABEL_HALO,
@@ -185,6 +182,11 @@ const LABEL_LAYERS: LayerSpecification[] = [
       'text-opacity': 0.85,
     },
   },
+  createTownLayer(
+    'basemap-cities',
+    ['>=', POPULATION, CITY_POPULATION],
+    mapColors.label,
+  ),
 ];
 
 /** Built from npm data packages. Without `glyphs`, maplibre-gl draws text in the page's fonts. */
