@@ -53,6 +53,13 @@ function findElement(
   );
 }
 
+function pressElement(element: HTMLElement) {
+  if (element instanceof HTMLInputElement) {
+    element.focus();
+  }
+  element.click();
+}
+
 function typeText(field: HTMLElement, text: string) {
   field.focus();
   document.execCommand('selectAll');
@@ -84,7 +91,7 @@ async function runStep(step: ScenarioStep, context: PreviewContext) {
   if (typeof step === 'function') {
     await step(context);
   } else if ('press' in step) {
-    (await findElement(step.press)).click();
+    pressElement(await findElement(step.press));
   } else if ('type' in step) {
     typeText(await findElement(step.into, 'input, textarea'), step.type);
   } else if ('drag' in step) {
@@ -104,7 +111,7 @@ export async function runSteps(steps: ScenarioStep[], context: PreviewContext) {
   }
 }
 
-/** Resolves when fonts are loaded, finite animations have ended and every map is drawn. */
+/** Resolves when fonts are loaded and every map is drawn, after `SETTLE_DELAY_MS`. */
 export async function waitUntilSettled() {
   await delay(SETTLE_DELAY_MS);
   await document.fonts.ready;
