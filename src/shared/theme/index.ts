@@ -10,6 +10,7 @@ export const colors = {
   panelOutline: '#00bfff73',
   accent: '#00bfff',
   accentTint: '#00bfff26',
+  halo: '#00bfff40',
   onAccent: '#00121f',
   text: '#ffffff',
   textSecondary: '#aaaacc',
@@ -113,12 +114,18 @@ export const iconSizes = { sm: 16, md: 20, lg: 24, xl: 32, xxl: 48 } as const;
 
 export const opacities = { pressed: 0.6, disabled: 0.4 } as const;
 
-export const durationsMs = { fast: 150, normal: 250, camera: 600 } as const;
+export const durationsMs = {
+  fast: 150,
+  normal: 250,
+  camera: 600,
+  pulse: 1000,
+} as const;
 
 export const typography = {
   display: { fontSize: 32, lineHeight: 38, fontWeight: '700' },
   title: { fontSize: 24, lineHeight: 30, fontWeight: '700' },
   heading: { fontSize: 18, lineHeight: 24, fontWeight: '600' },
+  button: { fontSize: 17, lineHeight: 22, fontWeight: '700' },
   bodyStrong: { fontSize: 16, lineHeight: 22, fontWeight: '600' },
   body: { fontSize: 16, lineHeight: 22, fontWeight: '400' },
   captionStrong: { fontSize: 14, lineHeight: 19, fontWeight: '600' },

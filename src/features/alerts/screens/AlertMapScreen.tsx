@@ -1,0 +1,3 @@
+export function AlertMapScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function BestDepartureScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function StopsScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function StandbyScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TripOpener() {
+  return null;
+}

@@ -1,0 +1,40 @@
+import { StyleSheet, View } from 'react-native';
+import type { DisplayLevel } from '../../domain/hazard/types';
+import { type IconName, LEVEL_ICONS } from '../icons';
+import { iconSizes, levelColors, radii, spacing } from '../theme';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+
+interface LevelBadgeProps {
+  level: DisplayLevel;
+  text: string;
+  icon?: IconName;
+}
+
+/** A level as colour, icon and word. */
+export function LevelBadge({
+  level,
+  text,
+  icon = LEVEL_ICONS[level],
+}: LevelBadgeProps) {
+  const { tint, text: color } = levelColors[level];
+  return (
+    <View style={[styles.badge, { backgroundColor: tint }]}>
+      <Icon name={icon} size={iconSizes.sm} color={color} />
+      <AppText variant="captionStrong" color={color}>
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.sm + spacing.xxs,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.pill,
+  },
+});

@@ -1,0 +1,59 @@
+import { useCallback, useMemo } from 'react';
+import { listDialNeeds } from '../../domain/forecast/needs';
+import type { RouteForecast } from '../../domain/forecast/routeForecast';
+import type { RouteWeather } from '../../domain/forecast/routeWeather';
+import type { SampledRoute } from '../../domain/route/types';
+import type { EpochMs } from '../../domain/time/units';
+import {
+  selectPlannedRoute,
+  selectSavedWeather,
+  selectShownDeparture,
+} from '../../store/planner/selectors';
+import { selectRouteWeather } from '../../store/routeWeather';
+import { useAppStore } from '../../store/StoresProvider';
+import { useNow } from './useNow';
+import {
+  useAlertWatch,
+  useForecastDemand,
+  useRouteForecast,
+  useWeatherSources,
+} from './useWeather';
+
+export interface PlannedForecast {
+  route: SampledRoute | null;
+  weather: RouteWeather | null;
+  /** For the departure on the dial. */
+  forecast: RouteForecast | null;
+}
+
+/** Loads and rates the weather of the route in Planner. Call it once per screen. */
+export function usePlannedForecast(): PlannedForecast {
+  const now = useNow();
+  const route = useAppStore('planner', selectPlannedRoute);
+  const committedDeparture = useAppStore('planner', plan => plan.departure);
+  const departure = useAppStore('planner', plan =>
+    selectShownDeparture(plan, now),
+  );
+  const savedForecasts = useAppStore('routes', state => state.savedForecasts);
+  const savedWeather = useAppStore('planner', plan =>
+    selectSavedWeather(plan, savedForecasts),
+  );
+
+  useAlertWatch(route);
+  useForecastDemand(
+    useCallback(
+      (time: EpochMs) =>
+        route
+          ? listDialNeeds(route.points, committedDeparture ?? time, time)
+          : [],
+      [route, committedDeparture],
+    ),
+  );
+
+  const sources = useWeatherSources();
+  const weather = useMemo(
+    () => route && selectRouteWeather(sources, route, savedWeather),
+    [sources, route, savedWeather],
+  );
+  return { route, weather, forecast: useRouteForecast(weather, departure) };
+}
