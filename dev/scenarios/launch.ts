@@ -1,0 +1,3 @@
+import type { Scenario } from '../preview/Scenario';
+
+export const scenarios: Scenario[] = [{ name: 'fresh-install' }];
