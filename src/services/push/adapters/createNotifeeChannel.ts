@@ -64,7 +64,7 @@ export function createNotifeeChannel(
 
   lifecycle.subscribe(isNowForeground => {
     isForeground = isNowForeground;
-    if (isForeground) {
+    if (isForeground && tripStatus && !isServiceRunning) {
       runSerially(displayTripStatus).catch(error =>
         console.error('Starting the foreground service failed', error),
       );
