@@ -32,5 +32,5 @@ export function useAppStore<Name extends StoreName, Value>(
   selectValue: (state: State<Name>) => Value,
 ): Value {
   const store = useStores()[name] as unknown as StoreApi<State<Name>>;
-  return useStore(store, selectValue);
+  return useStore<StoreApi<State<Name>>, Value>(store, selectValue);
 }
