@@ -39,6 +39,8 @@ function buildBundle(platform) {
     '-O',
     '-w',
     '-emit-binary',
+    // As in Gradle's release build, which keeps debug data out of the bytecode.
+    '-output-source-map',
     `-out=${bundlePath}.hbc`,
     bundlePath,
   );

@@ -11,8 +11,8 @@ import type { Place } from '../../../domain/route/types';
 import { MINUTE_S } from '../../../domain/time/units';
 import { colors, levelColors } from '../../../shared/theme';
 import {
-  ICON_CODE_POINTS,
-  RADAR_CODE_POINT,
+  getCodePoint,
+  SURFACE_ICONS,
 } from '../../surfaces/adapters/surfaceGlyphs';
 import type { CarContent } from '../CarDisplay';
 
@@ -24,7 +24,7 @@ const METERS_PER_MILE = 1609.344;
 export function buildRadarImage(isRadarOn: boolean): AutoImage {
   return {
     type: 'glyph',
-    codepoint: RADAR_CODE_POINT,
+    codepoint: getCodePoint('radar'),
     color: isRadarOn ? colors.accent : colors.textSecondary,
     backgroundColor: colors.panel,
   };
@@ -36,7 +36,7 @@ export function buildHazardImage({
 }: Pick<CarContent, 'icon' | 'level'>) {
   return {
     type: 'glyph',
-    codepoint: ICON_CODE_POINTS[icon],
+    codepoint: getCodePoint(SURFACE_ICONS[icon]),
     color: levelColors[level].solid,
   } as const;
 }

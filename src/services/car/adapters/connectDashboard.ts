@@ -4,7 +4,7 @@ import {
 } from '@iternio/react-native-auto-play';
 import { noop } from 'es-toolkit';
 import { levelColors } from '../../../shared/theme';
-import { END_TRIP_CODE_POINT } from '../../surfaces/adapters/surfaceGlyphs';
+import { getCodePoint } from '../../surfaces/adapters/surfaceGlyphs';
 import type { CarContent, CarHandlers } from '../CarDisplay';
 import { buildHazardImage, buildRadarImage } from './carTemplates';
 import type { CarScreen } from './connectHeadUnit';
@@ -38,7 +38,7 @@ function buildButtons(
           subtitleVariants: [],
           image: {
             type: 'glyph',
-            codepoint: END_TRIP_CODE_POINT,
+            codepoint: getCodePoint('close'),
             color: levelColors.danger.solid,
           },
           onPress: () => handlers.onEndTrip(tripId),

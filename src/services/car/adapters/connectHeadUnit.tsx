@@ -146,6 +146,8 @@ export function connectHeadUnit(handlers: CarHandlers): CarScreen {
   }
 
   template.setRootTemplate().then(() => {
+    // On Android the library keeps the previous connection's card and estimates.
+    template.stopNavigation();
     isTemplateShown = true;
     updateTemplate();
   });

@@ -137,8 +137,15 @@ test('without a trip, shows the status and starts no navigation session', async 
   expect(template.startNavigation).not.toHaveBeenCalled();
 });
 
+test('clears the session of an earlier connection', async () => {
+  const { template } = await connectCar(noTripContent);
+
+  expect(template.stopNavigation).toHaveBeenCalledTimes(1);
+});
+
 test('stops the navigation session when the trip ends', async () => {
   const { display, template } = await connectCar(tripContent);
+  template.stopNavigation.mockClear();
 
   display.showContent(noTripContent);
 

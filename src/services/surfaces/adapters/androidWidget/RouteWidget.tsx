@@ -6,7 +6,7 @@ import {
 } from 'react-native-android-widget';
 import { colors, levelColors, radii, spacing } from '../../../../shared/theme';
 import type { WidgetEntry } from '../../SurfaceSnapshot';
-import { ICON_CODE_POINTS } from '../surfaceGlyphs';
+import { SURFACE_ICONS } from '../surfaceGlyphs';
 import type { WidgetContent } from './selectWidgetContent';
 import { LevelChip, WidgetIcon, WidgetStrip, WidgetText } from './widgetParts';
 
@@ -14,7 +14,8 @@ import { LevelChip, WidgetIcon, WidgetStrip, WidgetText } from './widgetParts';
 const MIN_WIDE_WIDTH = 250;
 /** In dp, excluding the notice. A lower widget omits that part. */
 const MIN_STRIP_HEIGHT = 136;
-const MIN_SUBTITLE_HEIGHT = 110;
+const MIN_SUBTITLE_HEIGHT = 124;
+const MIN_MESSAGE_ICON_HEIGHT = 150;
 const NOTICE_LINE_HEIGHT = 16;
 const MAX_FOOTER_LINE_COUNT = 2;
 const MAX_MESSAGE_LINE_COUNT = 4;
@@ -27,6 +28,12 @@ interface WidgetSize {
 interface ForecastProps extends WidgetSize {
   name: string;
   entry: WidgetEntry;
+}
+
+interface MessageProps extends WidgetSize {
+  /** The route whose forecast has expired, if any. */
+  name: string | undefined;
+  text: string;
 }
 
 const styles = {
@@ -93,7 +100,7 @@ function Forecast({ name, entry, width, height }: ForecastProps) {
   const hazard = (
     <FlexWidget key="hazard" style={styles.row}>
       <WidgetIcon
-        codePoint={ICON_CODE_POINTS[entry.icon]}
+        name={SURFACE_ICONS[entry.icon]}
         size="lg"
         color={levelColor.solid}
       />
@@ -142,9 +149,16 @@ function Forecast({ name, entry, width, height }: ForecastProps) {
   );
 }
 
-function Message({ name, text }: { name: string | undefined; text: string }) {
+function Message({ name, text, height }: MessageProps) {
   return (
     <FlexWidget style={styles.message}>
+      {height >= MIN_MESSAGE_ICON_HEIGHT && (
+        <WidgetIcon
+          name={name === undefined ? 'map-marker-path' : 'update'}
+          size="xl"
+          color={colors.accent}
+        />
+      )}
       {name !== undefined && <WidgetText text={name} variant="bodyStrong" />}
       <WidgetText
         text={text}
@@ -192,7 +206,7 @@ export function RouteWidget({
       {content.kind === 'forecast' ? (
         <Forecast name={content.route.name} entry={content.entry} {...size} />
       ) : (
-        <Message name={content.route?.name} text={content.text} />
+        <Message name={content.route?.name} text={content.text} {...size} />
       )}
     </FlexWidget>
   );

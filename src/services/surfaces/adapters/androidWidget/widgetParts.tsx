@@ -2,8 +2,10 @@ import {
   FlexWidget,
   IconWidget,
   TextWidget,
+  type FlexWidgetStyle,
   type HexColor,
 } from 'react-native-android-widget';
+import { LEVEL_ICONS, type IconName } from '../../../../shared/icons';
 import {
   colors,
   iconSizes,
@@ -14,13 +16,29 @@ import {
   typography,
 } from '../../../../shared/theme';
 import type { SurfaceStripSegment, WidgetEntry } from '../../SurfaceSnapshot';
-import { ICON_FONT_NAME, LEVEL_CODE_POINTS } from '../surfaceGlyphs';
+import { getCodePoint, ICON_FONT_NAME } from '../surfaceGlyphs';
 
 // The library calls these components as plain functions: they cannot use hooks
 // or fragments, and cannot return null.
 
 /** The library truncates `flex` to an integer. */
 const STRIP_FLEX_TOTAL = 1000;
+
+const styles = {
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    flexGap: spacing.xs,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.sm,
+  },
+  strip: {
+    flexDirection: 'row',
+    width: 'match_parent',
+    flexGap: sizes.hairline,
+  },
+} satisfies Record<string, FlexWidgetStyle>;
 
 /** Every theme colour is hexadecimal, but some are typed as `string`. */
 function asHexColor(color: string): HexColor {
@@ -52,16 +70,16 @@ export function WidgetText({
 }
 
 interface WidgetIconProps {
-  codePoint: number;
+  name: IconName;
   size: keyof typeof iconSizes;
   color: string;
 }
 
-export function WidgetIcon({ codePoint, size, color }: WidgetIconProps) {
+export function WidgetIcon({ name, size, color }: WidgetIconProps) {
   return (
     <IconWidget
       font={ICON_FONT_NAME}
-      icon={String.fromCodePoint(codePoint)}
+      icon={String.fromCodePoint(getCodePoint(name))}
       size={iconSizes[size]}
       style={{ color: asHexColor(color) }}
     />
@@ -71,22 +89,8 @@ export function WidgetIcon({ codePoint, size, color }: WidgetIconProps) {
 export function LevelChip({ entry }: { entry: WidgetEntry }) {
   const { text, tint } = levelColors[entry.level];
   return (
-    <FlexWidget
-      style={{
-        flexDirection: 'row',
-        alignItems: 'center',
-        flexGap: spacing.xs,
-        paddingHorizontal: spacing.sm,
-        paddingVertical: spacing.xs,
-        borderRadius: radii.sm,
-        backgroundColor: asHexColor(tint),
-      }}
-    >
-      <WidgetIcon
-        codePoint={LEVEL_CODE_POINTS[entry.level]}
-        size="sm"
-        color={text}
-      />
+    <FlexWidget style={{ ...styles.chip, backgroundColor: asHexColor(tint) }}>
+      <WidgetIcon name={LEVEL_ICONS[entry.level]} size="sm" color={text} />
       <WidgetText text={entry.levelText} variant="label" color={text} />
     </FlexWidget>
   );
@@ -94,13 +98,7 @@ export function LevelChip({ entry }: { entry: WidgetEntry }) {
 
 export function WidgetStrip({ strip }: { strip: SurfaceStripSegment[] }) {
   return (
-    <FlexWidget
-      style={{
-        flexDirection: 'row',
-        width: 'match_parent',
-        flexGap: sizes.hairline,
-      }}
-    >
+    <FlexWidget style={styles.strip}>
       {strip.map(({ level, fraction }, index) => (
         <FlexWidget
           key={index}

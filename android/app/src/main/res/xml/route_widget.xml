@@ -6,7 +6,7 @@
     android:initialLayout="@layout/rn_widget"
     android:minWidth="250dp"
     android:minHeight="110dp"
-    android:minResizeWidth="130dp"
+    android:minResizeWidth="150dp"
     android:minResizeHeight="110dp"
     android:previewImage="@drawable/route_widget_preview"
     android:resizeMode="horizontal|vertical"
