@@ -40,7 +40,6 @@ const styles = {
   card: {
     width: 'match_parent',
     height: 'match_parent',
-    paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     borderRadius: radii.lg,
     backgroundColor: colors.card,
@@ -197,11 +196,13 @@ export function RouteWidget({
   const click: ClickActionProps = content.route
     ? { clickAction: 'OPEN_URI', clickActionData: { uri: content.route.url } }
     : { clickAction: 'OPEN_APP' };
+  const paddingHorizontal =
+    size.width >= MIN_WIDE_WIDTH ? spacing.lg : spacing.md;
   return (
     <FlexWidget
       {...click}
       accessibilityLabel={describeContent(content)}
-      style={styles.card}
+      style={{ ...styles.card, paddingHorizontal }}
     >
       {content.kind === 'forecast' ? (
         <Forecast name={content.route.name} entry={content.entry} {...size} />
