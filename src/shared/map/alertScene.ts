@@ -1,4 +1,4 @@
-import { groupBy } from 'es-toolkit';
+import { groupAlertPasses } from '../../domain/alert/alertsOnRoute';
 import { type AlertPass, LEVEL_BY_SEVERITY } from '../../domain/alert/effect';
 import type { Alert } from '../../domain/alert/types';
 import type { MapScene } from '../../services/map/MapRenderer';
@@ -50,11 +50,9 @@ export function buildAlertScene(alert: Alert, isInEffect: boolean): MapScene {
   };
 }
 
+/** In drawing order, so the worst alert in effect is last. */
 export function buildAlertScenes(passes: AlertPass[]): MapScene[] {
-  return Object.values(groupBy(passes, pass => pass.alert.id)).map(group =>
-    buildAlertScene(
-      group[0].alert,
-      group.some(pass => pass.isInEffect),
-    ),
-  );
+  return groupAlertPasses(passes)
+    .reverse()
+    .map(({ alert, isInEffect }) => buildAlertScene(alert, isInEffect));
 }
