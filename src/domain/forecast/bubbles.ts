@@ -27,6 +27,21 @@ export interface Bubble
   displayLevel: DisplayLevel;
 }
 
+/** Raises `weatherLevel` by each of `alerts` that is in effect at `eta`. */
+export function getBubbleLevel(
+  weatherLevel: Level,
+  alerts: Alert[],
+  eta: EpochMs,
+): Level {
+  let level = weatherLevel;
+  for (let index = 0; index < alerts.length; index++) {
+    if (isInEffectAt(alerts[index], eta)) {
+      level = getWorseLevel(level, LEVEL_BY_SEVERITY[alerts[index].severity]);
+    }
+  }
+  return level;
+}
+
 export function computeBubbles(
   weather: RouteWeather,
   departure: EpochMs,
@@ -44,9 +59,7 @@ export function computeBubbles(
       weather.alerts.crossings,
       point.distanceFromStartM,
     ).filter(alert => isInEffectAt(alert, eta));
-    const level = alerts
-      .map(alert => LEVEL_BY_SEVERITY[alert.severity])
-      .reduce(getWorseLevel, conditions.level);
+    const level = getBubbleLevel(conditions.level, alerts, eta);
     return {
       ...point,
       ...measurements,
