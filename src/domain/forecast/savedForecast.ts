@@ -5,6 +5,7 @@ import {
   type RouteWeather,
   trimRouteWeather,
 } from './routeWeather';
+import { isExpired } from './series';
 
 /** A saved forecast also serves departures up to this much later than its own. */
 export const SAVED_FORECAST_SPAN_MS = 12 * HOUR_MS;
@@ -36,4 +37,14 @@ export function updateSavedForecast(
     listMissingForecasts(weather, departure).length >
     listMissingForecasts(weather, saved.departure).length;
   return createSavedForecast(weather, losesData ? saved.departure : departure);
+}
+
+/** True when the forecast of any point is too old to count as live. */
+export function isSavedForecastExpired(
+  { weather }: SavedForecast,
+  now: EpochMs,
+): boolean {
+  return weather.forecasts.some(
+    ({ records }) => records.length > 0 && isExpired(records[0].fetchedAt, now),
+  );
 }

@@ -1,0 +1,82 @@
+import { range } from 'es-toolkit';
+import { Switch } from 'react-native';
+import {
+  MAX_LEAD_MINUTES,
+  MIN_LEAD_MINUTES,
+} from '../../../domain/settings/types';
+import { MINUTE_S } from '../../../domain/time/units';
+import { NoticeLine } from '../../../shared/components/NoticeLine';
+import { Stepper } from '../../../shared/components/Stepper';
+import { useExternalApps } from '../../../shared/hooks/useExternalApps';
+import { useFormatter } from '../../../shared/hooks/useFormatter';
+import { colors } from '../../../shared/theme';
+import { useAppStore } from '../../../store/StoresProvider';
+import { SettingsCard } from './SettingsCard';
+import { SettingsRow } from './SettingsRow';
+import { SettingsSection } from './SettingsSection';
+
+const LEAD_STEP_MINUTES = 5;
+const LEAD_MINUTES = range(
+  MIN_LEAD_MINUTES,
+  MAX_LEAD_MINUTES + 1,
+  LEAD_STEP_MINUTES,
+);
+
+export function WarningSection() {
+  const { t, formatDuration } = useFormatter();
+  const { leadMinutes, haptics, updateSettings } = useAppStore(
+    'settings',
+    state => state,
+  );
+  const permission = useAppStore('location', state => state.permission);
+  const requestPermission = useAppStore(
+    'location',
+    state => state.requestPermission,
+  );
+  const { openSystemSettings } = useExternalApps();
+  return (
+    <SettingsSection title={t('settings.warnings.title')}>
+      <SettingsCard>
+        <SettingsRow title={t('settings.warnings.leadTime')}>
+          <Stepper
+            name={t('settings.warnings.leadTimeName')}
+            values={LEAD_MINUTES}
+            value={leadMinutes}
+            valueText={formatDuration(leadMinutes * MINUTE_S)}
+            onChange={value => updateSettings({ leadMinutes: value })}
+          />
+        </SettingsRow>
+        <SettingsRow
+          title={t('settings.warnings.haptics')}
+          detail={t('settings.warnings.hapticsDetail')}
+        >
+          <Switch
+            role="switch"
+            aria-label={t('settings.warnings.haptics')}
+            value={haptics}
+            onValueChange={value => updateSettings({ haptics: value })}
+            trackColor={{ false: colors.tick, true: colors.accent }}
+            thumbColor={colors.text}
+          />
+        </SettingsRow>
+        <SettingsRow
+          title={t('settings.warnings.location')}
+          detail={t(
+            permission === 'granted'
+              ? 'settings.warnings.locationOn'
+              : 'settings.warnings.locationOff',
+          )}
+          onPress={() =>
+            permission === 'undetermined'
+              ? requestPermission()
+              : openSystemSettings()
+          }
+        />
+      </SettingsCard>
+      <NoticeLine
+        icon="watch-vibrate"
+        text={t('settings.warnings.watchHint')}
+      />
+    </SettingsSection>
+  );
+}
