@@ -1,6 +1,7 @@
 import type { Bounds, LatLng } from './types';
 
 const EARTH_RADIUS_M = 6_371_008.8;
+export const KM_PER_MILE = 1.609344;
 export const RADIANS_PER_DEGREE = Math.PI / 180;
 export const METERS_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
 

@@ -1,9 +1,9 @@
 import type { TFunction } from 'i18next';
 import type { DistanceRange } from '../../domain/alert/types';
+import { KM_PER_MILE } from '../../domain/geo/measure';
 import type { Settings } from '../../domain/settings/types';
 import { MINUTE_S } from '../../domain/time/units';
 
-const KM_PER_MILE = 1.609344;
 const MM_PER_INCH = 25.4;
 
 export type Units = Pick<Settings, 'tempUnit' | 'distUnit'>;

@@ -4,6 +4,7 @@ import { Screen, screenStyles } from '../../../shared/components/Screen';
 import { ScreenHeader } from '../../../shared/components/ScreenHeader';
 import { UnitPickers } from '../../../shared/components/UnitPickers';
 import { AboutSection } from '../components/AboutSection';
+import { ProSection } from '../components/ProSection';
 import { SettingsSection } from '../components/SettingsSection';
 import { VehicleSection } from '../components/VehicleSection';
 import { WarningSection } from '../components/WarningSection';
@@ -18,6 +19,7 @@ export function SettingsScreen() {
           <UnitPickers />
         </SettingsSection>
         <WarningSection />
+        <ProSection />
         <AboutSection />
       </ScrollView>
     </Screen>
