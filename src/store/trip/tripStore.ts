@@ -1,17 +1,25 @@
-import { createStore, type StoreApi } from 'zustand/vanilla';
+import { createStore } from 'zustand/vanilla';
 import type { CoreStores } from '../createCoreStores';
+import type { TripState, TripStore } from './types';
 
-export interface TripState {
-  /** Resumes the stored trip, if one is active. */
-  loadTrip(): Promise<void>;
-  endActiveTrip(): Promise<void>;
-}
-
-export type TripStore = StoreApi<TripState>;
+export type { TripStore };
 
 export function createTripStore(_stores: CoreStores): TripStore {
   return createStore<TripState>(() => ({
-    async loadTrip() {},
+    activeTrip: null,
+    arrivedTrip: null,
+    pendingRequest: null,
+    rerouteState: 'idle',
+    hasNotificationPermission: true,
+    isOpenRequested: false,
+    async startTrip() {},
+    async confirmPendingRequest() {},
+    cancelPendingRequest() {},
+    async endTrip() {},
     async endActiveTrip() {},
+    async loadTrip() {},
+    async skipNextStop() {},
+    dismissArrival() {},
+    clearOpenRequest() {},
   }));
 }
