@@ -12,7 +12,7 @@ import type {
 
 /** Warnings are often extended, and roads stay bad after they end. */
 const AFTER_END_MS = 3 * HOUR_MS;
-const MAX_CHECK_AGE_MS = 30 * MINUTE_MS;
+export const MAX_CHECK_AGE_MS = 30 * MINUTE_MS;
 
 export const LEVEL_BY_SEVERITY: Record<Severity, Level> = {
   Extreme: 'danger',
