@@ -10,6 +10,8 @@ const FINE_STEP_MS = 10 * MINUTE_MS;
 const COARSE_STEP_MS = 30 * MINUTE_MS;
 /** Observations that span more than this are thinned to `COARSE_STEP_MS`. */
 const MAX_FINE_SPAN_MS = 4 * HOUR_MS;
+/** A source with the full history can still start this late, because its frames are discrete. */
+const HISTORY_TOLERANCE_MS = 20 * MINUTE_MS;
 
 const listObservedFrames = (frames: RadarFrame[]) =>
   frames.filter(frame => !frame.isNowcast);
@@ -27,6 +29,14 @@ export function isFrameStale(frame: RadarFrame, now: EpochMs): boolean {
 export function getHistorySpanMs(frames: RadarFrame[]): number {
   const latestFrame = findLatestFrame(frames);
   return latestFrame ? latestFrame.time - frames[0].time : 0;
+}
+
+export function isHistoryShort(
+  frames: RadarFrame[],
+  historyMs: number,
+  now: EpochMs,
+): boolean {
+  return now - frames[0].time < historyMs - HISTORY_TOLERANCE_MS;
 }
 
 export function findNearestFrame(

@@ -17,8 +17,12 @@ const getAlertSource = memoizeByObject(({ polygons }: Alert) => {
   ]);
 });
 
-/** An alert's polygons: in the colour of its level while in effect, else faint and grey. */
-export function buildAlertScene(alert: Alert, isInEffect: boolean): MapScene {
+/** An alert's polygons: in the colour of its level while in effect, else grey. */
+export function buildAlertScene(
+  alert: Alert,
+  isInEffect: boolean,
+  isProminent = isInEffect,
+): MapScene {
   const source = `alert-${alert.id}`;
   const { solid, text } =
     levelColors[isInEffect ? LEVEL_BY_SEVERITY[alert.severity] : 'unknown'];
@@ -31,7 +35,7 @@ export function buildAlertScene(alert: Alert, isInEffect: boolean): MapScene {
         source,
         paint: {
           'fill-color': solid,
-          'fill-opacity': isInEffect ? 0.16 : 0.06,
+          'fill-opacity': isProminent ? 0.16 : 0.06,
         },
       },
       {
@@ -42,7 +46,7 @@ export function buildAlertScene(alert: Alert, isInEffect: boolean): MapScene {
         paint: {
           'line-color': text,
           'line-width': 1.2,
-          'line-opacity': isInEffect ? 0.9 : 0.35,
+          'line-opacity': isProminent ? 0.9 : 0.35,
         },
       },
     ],

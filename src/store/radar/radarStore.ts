@@ -31,6 +31,8 @@ export interface RadarView {
   isFallback: boolean;
   /** Oldest first. Unless `status` is `ready`, at most the last observed frame. */
   frames: RadarFrame[];
+  /** The history that `frames` were requested for. The source may hold less. */
+  historyMs: number;
 }
 
 const EMPTY_VIEW: RadarView = {
@@ -38,6 +40,7 @@ const EMPTY_VIEW: RadarView = {
   source: null,
   isFallback: false,
   frames: [],
+  historyMs: FREE_HISTORY_MS,
 };
 
 interface RadarRequest {
@@ -145,7 +148,7 @@ export function createRadarStore({
       const names = { failed: candidates[0].name, name: result.source.name };
       notices.getState().showNotice(t('radar.sourceSwitched', names));
     }
-    setView(display, { ...result, status: 'ready', isFallback });
+    setView(display, { ...result, status: 'ready', isFallback, historyMs });
   }
 
   function loadIfNeeded(display: RadarDisplay): void {
