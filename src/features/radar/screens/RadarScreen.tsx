@@ -13,6 +13,7 @@ import { useRadarView } from '../../../shared/hooks/useRadarLayer';
 import { useSubjectForecast } from '../../../shared/hooks/useSubjectForecast';
 import { buildRadarScene } from '../../../shared/map/radarScene';
 import { spacing } from '../../../shared/theme';
+import { useAppStore } from '../../../store/StoresProvider';
 import { HistoryChip } from '../components/HistoryChip';
 import { PlaybackControls } from '../components/PlaybackControls';
 import { RadarLegend } from '../components/RadarLegend';
@@ -24,7 +25,7 @@ import { useRadarPlayback } from '../hooks/useRadarPlayback';
 
 export function RadarScreen() {
   const { t } = useTranslation();
-  const isOnTrip = false;
+  const isOnTrip = useAppStore('trip', state => state.activeTrip !== null);
   const { route, forecast } = useSubjectForecast(isOnTrip ? 'trip' : 'plan');
   const position = usePosition();
   const { camera, centerOnPosition, handleUserMove } = useRadarCamera(
