@@ -14,7 +14,7 @@ export function describeNextDeparture(
 ): string {
   return lastDeparture > now
     ? format.formatDayAndTime(lastDeparture, origin, now)
-    : format.t('surfaces.leavingNow');
+    : format.t('routes.leavingNow');
 }
 
 /**

@@ -39,7 +39,13 @@ export function StandbyMessage({
 }
 
 const styles = StyleSheet.create({
-  card: { ...surfaces.card, flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md, padding: spacing.lg },
+  card: {
+    ...surfaces.card,
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: spacing.md,
+    padding: spacing.lg,
+  },
   texts: { flexShrink: 1, gap: spacing.xxs },
   // Cancels a link button's padding, so that its label aligns with the texts.
   action: {

@@ -1,0 +1,138 @@
+import { compact } from 'es-toolkit';
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import { findPointAtDistance } from '../../domain/route/schedule';
+import { MINUTE_MS } from '../../domain/time/units';
+import type { ActiveTrip } from '../../domain/trip/types';
+import type { CarMapProps } from '../../services/car/CarDisplay';
+import type { MapMarker, MapViewport } from '../../services/map/MapRenderer';
+import { AppText } from '../../shared/components/AppText';
+import { joinDetails } from '../../shared/format/createFormatter';
+import { useFormatter } from '../../shared/hooks/useFormatter';
+import { useNow } from '../../shared/hooks/useNow';
+import { buildMapScene, mergeScenes } from '../../shared/map/buildMapScene';
+import { buildLatestRadarScene } from '../../shared/map/radarScene';
+import { selectLabelledBubbles } from '../../shared/map/selectLabelledBubbles';
+import { colors, spacing } from '../../shared/theme';
+import { useAppStore, useServices } from '../../store/StoresProvider';
+import {
+  createCarCamera,
+  getCarMapCenter,
+  getMetersPerPoint,
+} from './carCamera';
+import { buildPositionScene, buildTemperatureScene } from './carScenes';
+import type { CarStore } from './carStore';
+
+const NO_MARKERS: MapMarker[] = [];
+const MAX_POSITION_AGE_MS = 10 * MINUTE_MS;
+/** In points. A nearer bubble's badge would lie under the position marker. */
+const MIN_BADGE_DISTANCE = 36;
+
+interface CarMapViewProps extends CarMapProps {
+  car: CarStore;
+}
+
+/** The index of the first bubble more than `marginM` ahead of the driver. */
+function getIndexAhead(trip: ActiveTrip | null, marginM: number): number {
+  return trip
+    ? findPointAtDistance(trip.route.points, trip.progressM + marginM).index + 1
+    : 0;
+}
+
+/** It has no navigator above it, and Android cannot draw view markers on the car's surface. */
+export function CarMap({ car, width, height }: CarMapViewProps) {
+  const { MapRenderer } = useServices();
+  const format = useFormatter();
+  const now = useNow();
+  const [viewport, setViewport] = useState<MapViewport | null>(null);
+  const metersPerPoint = getMetersPerPoint({ width, height });
+
+  const isRadarOn = useStore(car, state => state.isRadarOn);
+  const radarView = useAppStore('radar', state =>
+    isRadarOn ? state.views.car : null,
+  );
+  const lastPosition = useAppStore('location', state => state.position);
+  const position =
+    lastPosition && now - lastPosition.time <= MAX_POSITION_AGE_MS
+      ? lastPosition
+      : null;
+  const { route, forecast, indexAhead } = useAppStore(
+    'trip',
+    useShallow(({ activeTrip }) => ({
+      route: activeTrip?.route ?? null,
+      forecast: activeTrip?.forecast ?? null,
+      indexAhead: getIndexAhead(
+        activeTrip,
+        MIN_BADGE_DISTANCE * metersPerPoint,
+      ),
+    })),
+  );
+  const center = useAppStore(
+    'trip',
+    useShallow(({ activeTrip }) => getCarMapCenter(lastPosition, activeTrip)),
+  );
+
+  const camera = useMemo(
+    () => createCarCamera(center, { width, height }),
+    [center, width, height],
+  );
+  const weatherScene = useMemo(() => {
+    const underlay = radarView && buildLatestRadarScene(radarView);
+    const bubblesAhead = forecast?.bubbles.slice(indexAhead) ?? [];
+    return mergeScenes([
+      buildMapScene({ route, forecast, underlay }),
+      buildTemperatureScene(
+        format,
+        viewport ? selectLabelledBubbles(bubblesAhead, viewport, null) : [],
+      ),
+    ]);
+  }, [route, forecast, radarView, format, indexAhead, viewport]);
+  const scene = useMemo(
+    () =>
+      mergeScenes(
+        compact([
+          weatherScene,
+          position && buildPositionScene(position, metersPerPoint),
+        ]),
+      ),
+    [weatherScene, position, metersPerPoint],
+  );
+
+  return (
+    <View style={{ width, height }}>
+      <MapRenderer
+        scene={scene}
+        markers={NO_MARKERS}
+        camera={camera}
+        isInteractive={false}
+        onViewportChange={setViewport}
+      />
+      <AppText
+        variant="footnote"
+        color={colors.textSecondary}
+        allowFontScaling={false}
+        style={styles.credits}
+      >
+        {joinDetails(
+          forecast && format.t('common.credits.forecast'),
+          radarView?.source?.credit.text,
+          format.t('common.credits.map'),
+        )}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  credits: {
+    position: 'absolute',
+    right: spacing.md,
+    bottom: spacing.xs,
+    left: spacing.md,
+    textAlign: 'right',
+    textShadowColor: colors.panel,
+    textShadowRadius: spacing.xs,
+  },
+});
