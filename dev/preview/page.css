@@ -4,6 +4,7 @@
 @import '@fontsource/roboto/latin-700.css';
 @import 'maplibre-gl/dist/maplibre-gl.css';
 @import './panel/panel.css';
+@import './panel/surfaces/surfaces.css';
 
 @font-face {
   font-family: MaterialDesignIcons;

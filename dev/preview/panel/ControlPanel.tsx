@@ -4,6 +4,7 @@ import type { PreviewContext, Scenario } from '../Scenario';
 import { DeviceSection } from './DeviceSection';
 import { FailureSection } from './FailureSection';
 import { ScenarioSection } from './ScenarioSection';
+import { SurfaceSection } from './surfaces/SurfaceSection';
 
 interface ControlPanelProps {
   context: PreviewContext;
@@ -16,6 +17,7 @@ export function ControlPanel({ context, scenario }: ControlPanelProps) {
       <h1>Milecast preview</h1>
       <ScenarioSection scenario={scenario} />
       <DeviceSection services={context.services} />
+      <SurfaceSection services={context.services} />
       {!IS_LIVE && (
         <>
           <FailureSection services={context.services} />

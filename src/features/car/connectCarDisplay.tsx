@@ -8,11 +8,11 @@ import { DEFAULT_CENTER, getCarMapCenter } from './carCamera';
 import { CarMap } from './CarMap';
 import { type CarStore, createCarStore } from './carStore';
 
-/** Runs location, radar and content updates until the returned function is called. */
-function startCarSession(stores: Stores, car: CarStore): Unsubscribe {
-  const { services, formatter, settings, location, radar, trip, device } =
-    stores;
-  let shownContent: CarContent | null = null;
+/** Runs location and radar until the returned function is called. */
+function startCarSession(
+  { location, radar, trip }: Stores,
+  car: CarStore,
+): Unsubscribe {
   let stopRadar: Unsubscribe | null = null;
 
   function updateRadarWatch(): void {
@@ -25,6 +25,24 @@ function startCarSession(stores: Stores, car: CarStore): Unsubscribe {
       ? radar.getState().watchRadar('car', center ?? DEFAULT_CENTER)
       : null;
   }
+
+  const subscriptions = [
+    location.getState().trackPosition('screen'),
+    ...[car, trip, location].map(store => store.subscribe(updateRadarWatch)),
+  ];
+  updateRadarWatch();
+  return () => {
+    subscriptions.forEach(unsubscribe => unsubscribe());
+    stopRadar?.();
+  };
+}
+
+/** Also runs without a car, so that one that connects never shows an ended trip. */
+function startContentUpdates(
+  { services, formatter, settings, radar, trip, device }: Stores,
+  car: CarStore,
+): void {
+  let shownContent: CarContent | null = null;
 
   function updateContent(): void {
     const content = buildCarContent({
@@ -40,19 +58,10 @@ function startCarSession(stores: Stores, car: CarStore): Unsubscribe {
     }
   }
 
-  const subscriptions = [
-    location.getState().trackPosition('screen'),
-    ...[car, trip, location].map(store => store.subscribe(updateRadarWatch)),
-    ...[car, trip, radar, formatter, device].map(store =>
-      store.subscribe(updateContent),
-    ),
-  ];
-  updateRadarWatch();
+  for (const store of [car, trip, radar, formatter, device]) {
+    store.subscribe(updateContent);
+  }
   updateContent();
-  return () => {
-    subscriptions.forEach(unsubscribe => unsubscribe());
-    stopRadar?.();
-  };
 }
 
 /** Call at launch. A car that connects before `whenReady` gets its content after it. */
@@ -88,6 +97,7 @@ export function connectCarDisplay(
     onEndTrip: tripId => stores.trip.getState().endTrip(tripId),
   });
   whenReady.then(() => {
+    startContentUpdates(stores, car);
     car.subscribe(updateSession);
     updateSession();
   });
