@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import type { StripSegment } from '../../domain/hazard/strip';
 import type { DisplayLevel } from '../../domain/hazard/types';
 import type { Route } from '../../domain/route/types';
@@ -21,7 +22,7 @@ export interface RouteCardContent {
   headline: string;
   departureText: string;
   /** Empty when the forecast is current and complete. */
-  noticeText: string;
+  notices: string[];
 }
 
 interface CardState extends SavedRouteForecast {
@@ -49,7 +50,7 @@ export function describeRouteCard(
       strip: [{ level: 'unknown', startM: 0, endM: route.distanceM }],
       headline: t('routes.noForecast'),
       departureText: '',
-      noticeText: '',
+      notices: [],
     };
   }
 
@@ -70,10 +71,10 @@ export function describeRouteCard(
       departure === now
         ? t('routes.leavingNow')
         : format.formatDayAndTime(departure, route.origin, now),
-    noticeText: joinDetails(
+    notices: compact([
       isOnline ? ageText : describeOffline(format, summary, now),
       ...listSummaryNotices(format, summary),
-    ),
+    ]),
   };
   if (!isOutOfDate) {
     return content;

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import type { IconName } from '../icons';
-import { iconSizes, levelColors, spacing } from '../theme';
+import { iconSizes, levelColors, spacing, typography } from '../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
@@ -17,7 +17,9 @@ export function NoticeLine({
 }: NoticeLineProps) {
   return (
     <View style={styles.line}>
-      <Icon name={icon} size={iconSizes.sm} color={color} />
+      <View style={styles.icon}>
+        <Icon name={icon} size={iconSizes.sm} color={color} />
+      </View>
       <AppText variant="caption" color={color} style={styles.text}>
         {text}
       </AppText>
@@ -26,6 +28,7 @@ export function NoticeLine({
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  line: { flexDirection: 'row', gap: spacing.sm },
+  icon: { justifyContent: 'center', height: typography.caption.lineHeight },
   text: { flexShrink: 1 },
 });

@@ -38,7 +38,7 @@ export function RouteCard({ route, onPress, onDelete }: RouteCardProps) {
     state.refreshingIds.includes(route.id),
   );
   const saved = useSavedForecast(route);
-  const { level, levelText, strip, headline, departureText, noticeText } =
+  const { level, levelText, strip, headline, departureText, notices } =
     describeRouteCard(format, route, { ...saved, isOnline, now });
   const dayCount = route.tripDays.length;
   const endpoints = joinDetails(
@@ -54,7 +54,7 @@ export function RouteCard({ route, onPress, onDelete }: RouteCardProps) {
         levelText,
         headline,
         departureText,
-        noticeText,
+        ...notices,
       )}
       accessibilityActions={[
         { name: 'delete', label: t('routes.delete.action') },
@@ -101,7 +101,9 @@ export function RouteCard({ route, onPress, onDelete }: RouteCardProps) {
                 {isRefreshing ? t('routes.updating') : departureText}
               </AppText>
             </View>
-            {noticeText !== '' && <NoticeLine text={noticeText} />}
+            {notices.map(text => (
+              <NoticeLine key={text} text={text} />
+            ))}
           </View>
         </>
       )}

@@ -15,6 +15,8 @@ interface SettingsRowProps {
   /** Makes the whole row a button, or a link that leaves the app. */
   onPress?(): void;
   isExternalLink?: boolean;
+  /** Makes the row a switch with this state. */
+  isOn?: boolean;
   /** A control at the row's end. */
   children?: ReactNode;
 }
@@ -26,6 +28,7 @@ export function SettingsRow({
   iconColor,
   onPress,
   isExternalLink,
+  isOn,
   children,
 }: SettingsRowProps) {
   const content = (
@@ -44,6 +47,24 @@ export function SettingsRow({
   );
   if (!onPress) {
     return <View style={styles.row}>{content}</View>;
+  }
+  if (isOn !== undefined) {
+    return (
+      <Touchable
+        role="switch"
+        aria-checked={isOn}
+        label={title}
+        onPress={onPress}
+        style={styles.row}
+      >
+        {content}
+        <Icon
+          name={isOn ? 'toggle-switch' : 'toggle-switch-off-outline'}
+          size={iconSizes.xxl}
+          color={isOn ? colors.accent : colors.textSecondary}
+        />
+      </Touchable>
+    );
   }
   return (
     <Touchable

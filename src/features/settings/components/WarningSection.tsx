@@ -1,5 +1,4 @@
 import { range } from 'es-toolkit';
-import { Switch } from 'react-native';
 import {
   MAX_LEAD_MINUTES,
   MIN_LEAD_MINUTES,
@@ -9,7 +8,6 @@ import { NoticeLine } from '../../../shared/components/NoticeLine';
 import { Stepper } from '../../../shared/components/Stepper';
 import { useExternalApps } from '../../../shared/hooks/useExternalApps';
 import { useFormatter } from '../../../shared/hooks/useFormatter';
-import { colors } from '../../../shared/theme';
 import { useAppStore } from '../../../store/StoresProvider';
 import { SettingsCard } from './SettingsCard';
 import { SettingsRow } from './SettingsRow';
@@ -49,16 +47,9 @@ export function WarningSection() {
         <SettingsRow
           title={t('settings.warnings.haptics')}
           detail={t('settings.warnings.hapticsDetail')}
-        >
-          <Switch
-            role="switch"
-            aria-label={t('settings.warnings.haptics')}
-            value={haptics}
-            onValueChange={value => updateSettings({ haptics: value })}
-            trackColor={{ false: colors.tick, true: colors.accent }}
-            thumbColor={colors.text}
-          />
-        </SettingsRow>
+          isOn={haptics}
+          onPress={() => updateSettings({ haptics: !haptics })}
+        />
         <SettingsRow
           title={t('settings.warnings.location')}
           detail={t(
