@@ -5,8 +5,9 @@ import { useNow } from '../../../shared/hooks/useNow';
 import { spacing } from '../../../shared/theme';
 import type { StandbyPalette } from '../../../shared/theme/standby';
 
-/** The widest time, "10:00 AM", is this many font sizes wide. */
-const WIDTH_IN_EMS = 3.2;
+/** Widths as multiples of the font size. */
+const CHARACTER_WIDTH_EM = 0.52;
+const PERIOD_WIDTH_EM = 0.6;
 const LINE_HEIGHT_RATIO = 1.1;
 const LETTER_SPACING_RATIO = -0.03;
 
@@ -20,7 +21,8 @@ export function StandbyClock({ width, palette }: StandbyClockProps) {
   const now = useNow();
   const time = format.formatClockTime(now);
   const [digits, period] = time.split(' ');
-  const fontSize = Math.floor(width / WIDTH_IN_EMS);
+  const widthEm = digits.length * CHARACTER_WIDTH_EM + PERIOD_WIDTH_EM;
+  const fontSize = Math.floor(width / widthEm);
   return (
     <View style={[styles.clock, { width }]}>
       <View accessible role="heading" aria-label={time} style={styles.time}>

@@ -22,7 +22,7 @@ import { useLocalWeather } from '../hooks/useLocalWeather';
 import { isNight } from '../isNight';
 
 /** The clock's share of the safe width. */
-const CLOCK_WIDTH_RATIOS = { portrait: 0.9, landscape: 0.48 };
+const CLOCK_WIDTH_RATIOS = { portrait: 0.9, landscape: 0.45 };
 
 export function StandbyScreen({ navigation }: ScreenProps<'Standby'>) {
   const { t, deviceTimeZone } = useFormatter();
@@ -70,15 +70,15 @@ export function StandbyScreen({ navigation }: ScreenProps<'Standby'>) {
                 palette={palette}
               />
             )}
+          </View>
+        </ScrollView>
             <AppText
               variant="footnote"
               color={palette.secondary}
-              style={styles.credit}
+              style={styles[`${orientation}Credit`]}
             >
               {t('common.credits.forecast')}
             </AppText>
-          </View>
-        </ScrollView>
         <View style={[styles.exit, { opacity: palette.graphicOpacity }]}>
           <RoundButton
             label={t('standby.exit')}
@@ -97,14 +97,15 @@ const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
     alignItems: 'center',
-    justifyContent: 'center',
-    padding: spacing.lg,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
   },
-  portrait: { gap: spacing.xl, paddingTop: sizes.touchTarget + spacing.md },
-  landscape: { flexDirection: 'row', gap: spacing.md, paddingLeft: 0 },
+  portrait: { justifyContent: 'space-evenly', gap: spacing.lg, paddingTop: sizes.touchTarget },
+  landscape: { flexDirection: 'row', justifyContent: 'center', gap: spacing.md, paddingLeft: 0 },
   details: { maxWidth: sizes.maxContentWidth },
-  portraitDetails: { width: '100%', gap: spacing.lg },
+  portraitDetails: { width: '100%', gap: spacing.xl },
   landscapeDetails: { flex: 1, gap: spacing.md },
-  credit: { textAlign: 'center' },
+  portraitCredit: { textAlign: 'center', paddingVertical: spacing.xs },
+  landscapeCredit: { position: 'absolute', bottom: spacing.sm, left: spacing.lg },
   exit: { position: 'absolute', top: spacing.md, left: spacing.lg },
 });
