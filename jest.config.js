@@ -20,6 +20,9 @@ module.exports = {
     // Metro resolves this package to its source, so the tests do too.
     '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
   },
+  transform: {
+    '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
+  },
   transformIgnorePatterns: [
     `node_modules/(?!(${packagesToTransform.join('|')}))`,
   ],

@@ -27,9 +27,11 @@ export interface PlannedForecast {
 }
 
 /** Loads and rates the weather of the route in Planner. Call it once per screen. */
-export function usePlannedForecast(): PlannedForecast {
+export function usePlannedForecast(isEnabled = true): PlannedForecast {
   const now = useNow();
-  const route = useAppStore('planner', selectPlannedRoute);
+  const route = useAppStore('planner', plan =>
+    isEnabled ? selectPlannedRoute(plan) : null,
+  );
   const committedDeparture = useAppStore('planner', plan => plan.departure);
   const departure = useAppStore('planner', plan =>
     selectShownDeparture(plan, now),

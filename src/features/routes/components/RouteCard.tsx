@@ -21,7 +21,7 @@ import {
   typography,
 } from '../../../shared/theme';
 import { useAppStore } from '../../../store/StoresProvider';
-import { describeRouteCard } from '../describeRouteCard';
+import { describeRouteCard } from '../../../shared/format/describeRouteCard';
 
 interface RouteCardProps {
   route: Route;

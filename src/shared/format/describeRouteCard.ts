@@ -3,17 +3,14 @@ import type { StripSegment } from '../../domain/hazard/strip';
 import type { DisplayLevel } from '../../domain/hazard/types';
 import type { Route } from '../../domain/route/types';
 import type { EpochMs } from '../../domain/time/units';
-import {
-  type Formatter,
-  joinDetails,
-} from '../../shared/format/createFormatter';
+import { type Formatter, joinDetails } from './createFormatter';
 import {
   describeOffline,
   describeSummary,
   getSummaryLevelText,
   listSummaryNotices,
-} from '../../shared/format/summaryTexts';
-import type { SavedRouteForecast } from '../../shared/hooks/useSavedForecast';
+} from './summaryTexts';
+import type { SavedRouteForecast } from '../hooks/useSavedForecast';
 
 export interface RouteCardContent {
   level: DisplayLevel;
