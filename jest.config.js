@@ -19,6 +19,8 @@ module.exports = {
   moduleNameMapper: {
     // Metro resolves this package to its source, so the tests do too.
     '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
   },
   transform: {
     '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',

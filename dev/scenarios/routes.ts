@@ -1,4 +1,5 @@
 import { DAY_MS, HOUR_MS } from '../../src/domain/time/units';
+import { selectPlannedRoute } from '../../src/store/planner/selectors';
 import type { PreviewContext, Scenario } from '../preview/Scenario';
 import { finishOnboarding, saveRoute } from './shared/appState';
 
@@ -18,6 +19,16 @@ async function saveSampleRoutes(context: PreviewContext) {
     destination: 'Pueblo, CO',
   });
   await saveRoute(context, { name: 'Salt Lake run' });
+}
+
+async function startPlannedTrip({ stores, services }: PreviewContext) {
+  const route = selectPlannedRoute(stores.planner.getState());
+  if (route) {
+    await stores.trip
+      .getState()
+      .startTrip({ route, routeId: null, weather: null });
+    services.location.emitPosition(route.path.geometry[0]);
+  }
 }
 
 const SWIPE_FIRST_CARD = { drag: /^Salt Lake run ·/, deltaX: -140 };
@@ -54,6 +65,11 @@ export const scenarios: Scenario[] = [
     name: 'routes-delete-confirmation',
     setUpApp: saveSampleRoutes,
     steps: [SWIPE_FIRST_CARD, { press: 'Delete Salt Lake run' }],
+  },
+  {
+    name: 'routes-trip-in-progress',
+    setUpApp: saveSampleRoutes,
+    steps: [startPlannedTrip],
   },
   {
     name: 'routes-unreadable-record',

@@ -3,17 +3,20 @@ import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../../shared/components/Banner';
 import { spacing } from '../../../shared/theme';
 import { useAppStore } from '../../../store/StoresProvider';
+import { TripCard } from './TripCard';
 
 /** What the driver should know before reading the cards. */
 export function RoutesBanners() {
   const { t } = useTranslation();
   const isOnline = useAppStore('device', state => state.isOnline);
   const unreadableCount = useAppStore('routes', state => state.unreadableCount);
-  if (isOnline && unreadableCount === 0) {
+  const hasTrip = useAppStore('trip', state => state.activeTrip !== null);
+  if (isOnline && unreadableCount === 0 && !hasTrip) {
     return null;
   }
   return (
     <View style={styles.banners}>
+      <TripCard />
       {!isOnline && (
         <Banner level="unknown" icon="wifi-off" text={t('routes.offline')} />
       )}

@@ -126,3 +126,11 @@ test('no card refreshes while the app is in the background', async () => {
   act(() => services.clock.advanceTime(3 * HOUR_MS, HOUR_MS));
   expect(services.forecastSource.requests).toHaveLength(1);
 });
+
+test('a trip in progress has a card that returns to Trip', async () => {
+  const { stores, navigation } = await renderApp();
+  const request = { route: buildRoute([0, 100]), routeId: null, weather: null };
+  await act(() => stores.trip.getState().startTrip(request));
+  await pressControl(/^Trip in progress/);
+  expect(navigation.getCurrentRoute().name).toBe('Trip');
+});
