@@ -1,5 +1,6 @@
+import { isEqual } from 'es-toolkit';
 import type { RouteWeather } from '../../domain/forecast/routeWeather';
-import type { SampledRoute } from '../../domain/route/types';
+import type { Route, SampledRoute } from '../../domain/route/types';
 import type { EpochMs } from '../../domain/time/units';
 import type { RouteState } from '../routes/routeStore';
 import type { Plan } from './types';
@@ -23,4 +24,25 @@ export function selectSavedWeather(
   return routeId !== null && savedRoute && isSavedPath
     ? savedForecasts[routeId]?.weather ?? null
     : null;
+}
+
+const SAVED_FIELDS = [
+  'origin',
+  'destination',
+  'stops',
+  'stopOrderManual',
+  'tripDays',
+] as const;
+
+/** The departure does not count: moving the dial explores a route without editing it. */
+export function selectHasUnsavedChanges(plan: Plan, stored: Route): boolean {
+  const route = selectPlannedRoute(plan);
+  const hasOtherPath =
+    route !== null &&
+    plan.savedRoute !== null &&
+    route.pathKey !== plan.savedRoute.pathKey;
+  return (
+    hasOtherPath ||
+    SAVED_FIELDS.some(field => !isEqual(plan[field], stored[field]))
+  );
 }
