@@ -6,11 +6,13 @@ import {
   DIAL_STEP_MS,
   snapDeparture,
 } from '../../../../domain/departure/dial';
+import type { RouteWeather } from '../../../../domain/forecast/routeWeather';
 import type { LatLng } from '../../../../domain/geo/types';
 import { getLocalTime, getTimeZone } from '../../../../domain/time/timeZone';
 import type { EpochMs } from '../../../../domain/time/units';
 import { AppText } from '../../../../shared/components/AppText';
 import { Chip } from '../../../../shared/components/Chip';
+import { useDepartureLevels } from '../../../../shared/hooks/useDepartureLevels';
 import { useFormatter } from '../../../../shared/hooks/useFormatter';
 import { useNow } from '../../../../shared/hooks/useNow';
 import { colors, sizes, spacing } from '../../../../shared/theme';
@@ -25,9 +27,10 @@ const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 interface DepartureDialProps {
   /** Times are shown in its zone. */
   origin: LatLng;
+  weather: RouteWeather;
 }
 
-export function DepartureDial({ origin }: DepartureDialProps) {
+export function DepartureDial({ origin, weather }: DepartureDialProps) {
   const format = useFormatter();
   const { t } = format;
   const { planner, settings, services } = useStores();
@@ -36,6 +39,7 @@ export function DepartureDial({ origin }: DepartureDialProps) {
   const departure = useAppStore('planner', plan =>
     selectShownDeparture(plan, now),
   );
+  const levels = useDepartureLevels(weather);
   const timeZone = getTimeZone(origin);
   const limits = {
     start: snapDeparture(now - DIAL_RANGE_MS, now),
@@ -126,6 +130,7 @@ export function DepartureDial({ origin }: DepartureDialProps) {
               shownTime={shownTime}
               limits={limits}
               timeZone={timeZone}
+              levels={levels}
             />
           </View>
         </GestureDetector>

@@ -8,8 +8,10 @@ import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { DIAL_STEP_MS } from '../../../../domain/departure/dial';
 import { getLocalTime } from '../../../../domain/time/timeZone';
 import type { EpochMs, TimeRange } from '../../../../domain/time/units';
+import type { DepartureLevel } from '../../../../shared/hooks/useDepartureLevels';
 import { colors, radii, surfaces } from '../../../../shared/theme';
 import { POINTS_PER_MS, TICK_AREA_HEIGHT } from './dialScale';
+import { LevelTrack } from './LevelTrack';
 import { RulerDay } from './RulerDay';
 
 const NEEDLE_WIDTH = 4;
@@ -23,6 +25,8 @@ interface RulerProps {
   /** The first and last dial value. */
   limits: TimeRange;
   timeZone: string;
+  /** Null draws no coloured track. */
+  levels: DepartureLevel[] | null;
 }
 
 function EdgeFade() {
@@ -42,7 +46,13 @@ function EdgeFade() {
 }
 
 /** The time scale that slides under the fixed needle. It fills its parent. */
-export function Ruler({ needleTime, shownTime, limits, timeZone }: RulerProps) {
+export function Ruler({
+  needleTime,
+  shownTime,
+  limits,
+  timeZone,
+  levels,
+}: RulerProps) {
   // Offsets from a recent time stay exact in the 32-bit floats of native layout.
   const [baseTime] = useState(limits.start);
   const slideStyle = useAnimatedStyle(() => ({
@@ -63,6 +73,7 @@ export function Ruler({ needleTime, shownTime, limits, timeZone }: RulerProps) {
   return (
     <View aria-hidden style={styles.ruler}>
       <Animated.View style={[styles.scale, slideStyle]}>
+        {levels && <LevelTrack levels={levels} baseTime={baseTime} />}
         {days.map(day => (
           <RulerDay
             key={day.dayStart}

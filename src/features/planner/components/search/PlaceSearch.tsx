@@ -77,7 +77,6 @@ export function PlaceSearch({
         style: styles.list,
         contentContainerStyle: styles.listContent,
         keyboardShouldPersistTaps: 'always',
-        automaticallyAdjustKeyboardInsets: true,
         keyExtractor: row => (typeof row === 'string' ? row : row.label),
         renderItem: renderRow,
       }}

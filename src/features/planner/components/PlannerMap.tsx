@@ -1,0 +1,120 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { DistanceRange } from '../../../domain/alert/types';
+import type { RouteForecast } from '../../../domain/forecast/routeForecast';
+import type { LatLng } from '../../../domain/geo/types';
+import type { SampledRoute } from '../../../domain/route/types';
+import { MapCredits } from '../../../shared/components/map/MapCredits';
+import { RouteMap } from '../../../shared/components/map/RouteMap';
+import { RadarChip } from '../../../shared/components/RadarChip';
+import { RoundButton } from '../../../shared/components/RoundButton';
+import { usePosition } from '../../../shared/hooks/usePosition';
+import { useRadarLayer } from '../../../shared/hooks/useRadarLayer';
+import { spacing } from '../../../shared/theme';
+import { usePlannerCamera } from '../hooks/usePlannerCamera';
+
+/** Room around the route for pills above it, and for names, credits and buttons below it. */
+const ROUTE_MARGIN = { top: 46, side: 44, bottom: 76 };
+
+/** The selected bubble, and the stretch of road that the map shows for it. */
+export interface MapSelection extends DistanceRange {
+  bubbleIndex: number;
+}
+
+interface PlannerMapProps {
+  route: SampledRoute | null;
+  forecast: RouteForecast | null;
+  selection: MapSelection | null;
+  /** The heights of the panels that cover the map's edges. */
+  topInset: number;
+  bottomInset: number;
+  onBubblePress(index: number): void;
+  onMapPress(): void;
+}
+
+export function PlannerMap({
+  route,
+  forecast,
+  selection,
+  topInset,
+  bottomInset,
+  onBubblePress,
+  onMapPress,
+}: PlannerMapProps) {
+  const { t } = useTranslation();
+  const position = usePosition();
+  const [isRadarOn, setIsRadarOn] = useState(false);
+  const [center, setCenter] = useState<LatLng | null>(null);
+  const radar = useRadarLayer({ isOn: isRadarOn, center });
+  const padding = useMemo(
+    () => ({
+      top: topInset + ROUTE_MARGIN.top,
+      right: ROUTE_MARGIN.side,
+      bottom: bottomInset + ROUTE_MARGIN.bottom,
+      left: ROUTE_MARGIN.side,
+    }),
+    [topInset, bottomInset],
+  );
+  const { camera, holdCamera, recenter } = usePlannerCamera({
+    route,
+    focus: selection,
+    padding,
+  });
+
+  return (
+    <>
+      <RouteMap
+        route={route}
+        forecast={forecast}
+        underlay={radar.scene}
+        camera={camera}
+        position={position}
+        labelledBubbles={forecast?.bubbles}
+        selectedBubbleIndex={selection?.bubbleIndex}
+        onBubblePress={onBubblePress}
+        onMapPress={onMapPress}
+        onUserMove={holdCamera}
+        onViewportChange={viewport => setCenter(viewport.center)}
+      />
+      <View style={[styles.overlay, { top: topInset, bottom: bottomInset }]}>
+        <RadarChip view={radar.view} />
+        <View style={styles.controls}>
+          <MapCredits weatherCredit={radar.credit} />
+          <View style={styles.buttons}>
+            <RoundButton
+              label={t('planner.radar')}
+              icon="radar"
+              isOn={isRadarOn}
+              onPress={() => setIsRadarOn(!isRadarOn)}
+            />
+            <RoundButton
+              label={t('planner.recenter')}
+              icon="crosshairs-gps"
+              onPress={recenter}
+            />
+          </View>
+        </View>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: {
+    position: 'absolute',
+    left: spacing.md,
+    right: spacing.md,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+  controls: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+    marginTop: 'auto',
+    pointerEvents: 'box-none',
+  },
+  buttons: { flexDirection: 'row', gap: spacing.sm },
+});
