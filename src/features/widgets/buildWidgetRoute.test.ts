@@ -1,3 +1,4 @@
+import { buildFormatter } from '../../../test/buildFormatter';
 import {
   buildAlert,
   buildRoute,
@@ -6,17 +7,11 @@ import {
 } from '../../../test/builders';
 import { findCrossings } from '../../domain/alert/findCrossings';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../domain/time/units';
-import { createTranslator } from '../../i18n/createTranslator';
-import { createFormatter } from '../../shared/format/createFormatter';
 import { buildWidgetRoute } from './buildWidgetRoute';
 
 const SAMPLED_ROUTE = buildRoute([0, 100]);
 const CROSSWIND = { gustKmh: 75, windDirDeg: 270 };
-const format = createFormatter(
-  { tempUnit: 'C', distUnit: 'km' },
-  { uses24HourClock: false, timeZone: 'America/Denver' },
-  createTranslator(),
-);
+const format = buildFormatter({ uses24HourClock: false });
 
 /** `NOW` is Tuesday 8:00 AM, and the weather is fetched then. */
 function buildWidget({

@@ -76,6 +76,16 @@ test.each([
   },
 );
 
+test('a fresh trip replaces a stale one without delay', () => {
+  const { clock, surfacePublisher, offerSnapshot } = createThrottle();
+  clock.advanceTime(10 * MINUTE_MS);
+  offerSnapshot(buildContent({ headline: 'Crosswind in 19 km' }));
+
+  offerSnapshot(buildContent({ staleAt: NOW + 15 * MINUTE_MS }));
+
+  expect(surfacePublisher.snapshot.trip.staleAt).toBe(NOW + 15 * MINUTE_MS);
+});
+
 test('the revision increases within one millisecond', () => {
   const { surfacePublisher, offerSnapshot } = createThrottle();
 

@@ -41,7 +41,11 @@ function isDue(
   }
   const { trip } = content;
   const lastTrip = last.content.trip;
-  if (!trip || !lastTrip || elapsedMs < tripIntervalMs) {
+  if (!trip || !lastTrip) {
+    return false;
+  }
+  const endsStaleState = lastTrip.staleAt <= now && trip.staleAt > now;
+  if (elapsedMs < tripIntervalMs && !endsStaleState) {
     return false;
   }
   return lastTrip.staleAt - now <= STALE_MARGIN_MS

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { getNextDeparture } from '../../../domain/departure/dial';
 import type { Route } from '../../../domain/route/types';
 import { AppText } from '../../../shared/components/AppText';
 import { HazardStrip } from '../../../shared/components/HazardStrip';
@@ -10,10 +9,13 @@ import { NoticeLine } from '../../../shared/components/NoticeLine';
 import { Skeleton } from '../../../shared/components/Skeleton';
 import { Touchable } from '../../../shared/components/Touchable';
 import { joinDetails } from '../../../shared/format/createFormatter';
-import { describeNextDeparture } from '../../../shared/format/nextDepartureTexts';
+import { describeRouteCard } from '../../../shared/format/describeRouteCard';
+import { describeWorstHazard } from '../../../shared/format/nextDepartureTexts';
 import { useFormatter } from '../../../shared/hooks/useFormatter';
+import { useNow } from '../../../shared/hooks/useNow';
 import { useRouteRefresh } from '../../../shared/hooks/useRouteRefresh';
-import { useRouteForecast } from '../../../shared/hooks/useWeather';
+import { useSavedForecast } from '../../../shared/hooks/useSavedForecast';
+import { HAZARD_ICONS } from '../../../shared/icons';
 import {
   levelColors,
   sizes,
@@ -23,35 +25,6 @@ import {
 } from '../../../shared/theme';
 import type { StandbyPalette } from '../../../shared/theme/standby';
 import { useAppStore } from '../../../store/StoresProvider';
-import { describeRouteCard, type RouteCardContent } from '../describeRouteCard';
-
-interface RouteOutlookProps {
-  content: RouteCardContent;
-  palette: StandbyPalette;
-}
-
-function RouteOutlook({ content, palette }: RouteOutlookProps) {
-  return (
-    <>
-      <View style={styles.row}>
-        <Icon name={content.icon} color={levelColors[content.level].solid} />
-        <AppText variant="heading" color={palette.text} style={styles.grow}>
-          {content.headline}
-        </AppText>
-      </View>
-      <View style={{ opacity: palette.graphicOpacity }}>
-        <HazardStrip strip={content.strip} />
-      </View>
-      {content.notices.length > 0 && (
-        <View style={styles.notices}>
-          {content.notices.map(text => (
-            <NoticeLine key={text} text={text} color={palette.secondary} />
-          ))}
-        </View>
-      )}
-    </>
-  );
-}
 
 interface NextRouteCardProps {
   route: Route;
@@ -61,26 +34,28 @@ interface NextRouteCardProps {
 export function NextRouteCard({ route, palette }: NextRouteCardProps) {
   const format = useFormatter();
   const navigation = useNavigation();
-  const device = useAppStore('device', state => state);
-  const saved = useAppStore('routes', state => state.savedForecasts[route.id]);
+  const now = useNow();
+  const isOnline = useAppStore('device', state => state.isOnline);
+  const saved = useSavedForecast(route);
   useRouteRefresh(route);
-  const forecast = useRouteForecast(
-    saved?.weather ?? null,
-    getNextDeparture(route, device.currentMinute),
-  );
-  const content = forecast && describeRouteCard(format, forecast, device);
-  const departure = describeNextDeparture(format, route, device.currentMinute);
-  const missingText = saved === null && format.t('standby.noForecast');
+
+  const { forecast, isOutOfDate, isReading } = saved;
+  const card = describeRouteCard(format, route, { ...saved, isOnline, now });
+  const { level, levelText, departureText, noticeText } = card;
+  const hazard = forecast?.summary.worstHazard;
+  const headline =
+    forecast && !isOutOfDate
+      ? describeWorstHazard(format, forecast, now)
+      : card.headline;
 
   return (
     <Touchable
       label={joinDetails(
         route.name,
-        departure,
-        missingText,
-        content?.levelText,
-        content?.headline,
-        ...(content?.notices ?? []),
+        departureText,
+        levelText,
+        headline,
+        noticeText,
       )}
       accessibilityHint={format.t('standby.openRouteHint')}
       onPress={() => navigation.navigate('Planner', { routeId: route.id })}
@@ -92,19 +67,37 @@ export function NextRouteCard({ route, palette }: NextRouteCardProps) {
             {route.name}
           </AppText>
           <AppText variant="caption" color={palette.secondary}>
-            {departure}
+            {departureText}
           </AppText>
         </View>
-        {content && (
-          <LevelBadge level={content.level} text={content.levelText} />
-        )}
+        {!isReading && <LevelBadge level={level} text={levelText} />}
       </View>
-      {content && <RouteOutlook content={content} palette={palette} />}
-      {missingText && <NoticeLine text={missingText} />}
-      {saved === undefined && (
+      {isReading ? (
         <>
-          <Skeleton height={typography.heading.lineHeight} width="70%" />
+          <Skeleton height={typography.bodyStrong.lineHeight} width="70%" />
           <Skeleton height={sizes.strip} />
+        </>
+      ) : (
+        <>
+          <View style={styles.row}>
+            {hazard && (
+              <Icon
+                name={HAZARD_ICONS[hazard.kind]}
+                color={levelColors[hazard.level].solid}
+              />
+            )}
+            <AppText
+              variant="bodyStrong"
+              color={palette.text}
+              style={styles.grow}
+            >
+              {headline}
+            </AppText>
+          </View>
+          <View style={{ opacity: palette.graphicOpacity }}>
+            <HazardStrip strip={card.strip} />
+          </View>
+          {noticeText !== '' && <NoticeLine text={noticeText} />}
         </>
       )}
     </Touchable>
@@ -115,5 +108,4 @@ const styles = StyleSheet.create({
   card: { ...surfaces.card, gap: spacing.md, padding: spacing.lg },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   grow: { flex: 1 },
-  notices: { gap: spacing.xs },
 });

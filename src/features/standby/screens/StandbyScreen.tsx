@@ -72,13 +72,13 @@ export function StandbyScreen({ navigation }: ScreenProps<'Standby'>) {
             )}
           </View>
         </ScrollView>
-            <AppText
-              variant="footnote"
-              color={palette.secondary}
-              style={styles[`${orientation}Credit`]}
-            >
-              {t('common.credits.forecast')}
-            </AppText>
+        <AppText
+          variant="footnote"
+          color={palette.secondary}
+          style={styles[`${orientation}Credit`]}
+        >
+          {t('common.credits.forecast')}
+        </AppText>
         <View style={[styles.exit, { opacity: palette.graphicOpacity }]}>
           <RoundButton
             label={t('standby.exit')}
@@ -100,12 +100,25 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
-  portrait: { justifyContent: 'space-evenly', gap: spacing.lg, paddingTop: sizes.touchTarget },
-  landscape: { flexDirection: 'row', justifyContent: 'center', gap: spacing.md, paddingLeft: 0 },
+  portrait: {
+    justifyContent: 'space-evenly',
+    gap: spacing.lg,
+    paddingTop: sizes.touchTarget,
+  },
+  landscape: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    gap: spacing.md,
+    paddingLeft: 0,
+  },
   details: { maxWidth: sizes.maxContentWidth },
   portraitDetails: { width: '100%', gap: spacing.xl },
   landscapeDetails: { flex: 1, gap: spacing.md },
   portraitCredit: { textAlign: 'center', paddingVertical: spacing.xs },
-  landscapeCredit: { position: 'absolute', bottom: spacing.sm, left: spacing.lg },
+  landscapeCredit: {
+    position: 'absolute',
+    bottom: spacing.sm,
+    left: spacing.lg,
+  },
   exit: { position: 'absolute', top: spacing.md, left: spacing.lg },
 });
