@@ -124,7 +124,7 @@ export const scenarios: Scenario[] = [
     name: 'planner-pro-dial',
     async setUpApp(context) {
       await openPlannedRoute(context);
-      await context.stores.settings.getState().updateSettings({ isPro: true });
+      context.services.billing.emitEntitlement(true);
     },
     steps: [{ drag: 'Departure time', deltaX: -140 }],
   },

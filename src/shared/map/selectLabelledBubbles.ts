@@ -11,7 +11,9 @@ import type { MapViewport } from '../../services/map/MapRenderer';
 const WORLD_SIZE_AT_ZOOM_0 = 512;
 /** The size of a pill with its margin, in points. */
 const PILL_WIDTH = 70;
-const PILL_HEIGHT = 40;
+const PILL_HEIGHT = 48;
+/** A pill without a hazard keeps this many pill sizes away, so that the route stays visible. */
+const PLAIN_PILL_SPACING = 1.4;
 const MAX_PILL_COUNT = 24;
 
 interface ScreenPoint {
@@ -32,10 +34,14 @@ function projectPoint(
   return { x: east * cosine - north * sine, y: east * sine + north * cosine };
 }
 
-function doPillsOverlap(first: ScreenPoint, second: ScreenPoint): boolean {
+function arePillsTooClose(
+  first: ScreenPoint,
+  second: ScreenPoint,
+  spacing: number,
+): boolean {
   return (
-    Math.abs(first.x - second.x) < PILL_WIDTH &&
-    Math.abs(first.y - second.y) < PILL_HEIGHT
+    Math.abs(first.x - second.x) < PILL_WIDTH * spacing &&
+    Math.abs(first.y - second.y) < PILL_HEIGHT * spacing
   );
 }
 
@@ -64,9 +70,10 @@ export function selectLabelledBubbles(
   const occupied: ScreenPoint[] = [];
   for (const bubble of candidates) {
     const point = projectPoint(bubble, viewport);
+    const spacing = bubble.level === 'none' ? PLAIN_PILL_SPACING : 1;
     if (
       labelled.length < MAX_PILL_COUNT &&
-      !occupied.some(other => doPillsOverlap(point, other))
+      !occupied.some(other => arePillsTooClose(point, other, spacing))
     ) {
       labelled.push(bubble);
       occupied.push(point);

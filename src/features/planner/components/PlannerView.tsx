@@ -25,7 +25,7 @@ import { ForecastSheet } from './sheet/ForecastSheet';
 /** The heights of the panels until they are measured. */
 const INITIAL_TOP_HEIGHT = 140;
 const INITIAL_SHEET_HEIGHT = 300;
-const DETAIL_HEIGHT = 440;
+const DETAIL_HEIGHT = 424;
 const MAX_DETAIL_HEIGHT_RATIO = 0.56;
 
 /** A selection holds only for the route that it was made on. */

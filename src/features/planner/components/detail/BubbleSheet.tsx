@@ -53,12 +53,15 @@ export function BubbleSheet({
   const snapPoints = useMemo(() => [height, '100%'], [height]);
   const bubble = bubbles[index];
   const { dataState, displayLevel } = bubble;
+  // Crosswind and ice have cards of their own.
   const causes = [
-    ...bubble.risks.map(risk => ({
-      level: risk.level,
-      text: getHazardName(format, risk),
-      icon: HAZARD_ICONS[risk.kind],
-    })),
+    ...bubble.risks
+      .filter(risk => risk.kind !== 'crosswind' && risk.kind !== 'ice')
+      .map(risk => ({
+        level: risk.level,
+        text: getHazardName(format, risk),
+        icon: HAZARD_ICONS[risk.kind],
+      })),
     ...bubble.alerts.map(alert => ({
       level: LEVEL_BY_SEVERITY[alert.severity],
       text: alert.event,

@@ -1,4 +1,3 @@
-import type BottomSheet from '@gorhom/bottom-sheet';
 import {
   BottomSheetFlatList,
   type BottomSheetFlatListMethods,
@@ -76,7 +75,6 @@ export function ForecastSheet({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isCompact = useIsCompact();
-  const sheetRef = useRef<BottomSheet>(null);
   const listRef = useRef<BottomSheetFlatListMethods>(null);
   const snapPoints = useMemo(
     () => [collapsedHeight, '100%'],
@@ -87,12 +85,8 @@ export function ForecastSheet({
   const rows: Row[] = [...hazardRows, 'timelineHeading', ...bubbles];
 
   useEffect(() => {
-    if (isExpanded) {
-      sheetRef.current?.expand();
-      return () => {
-        listRef.current?.scrollToOffset({ offset: 0, animated: false });
-        sheetRef.current?.collapse();
-      };
+    if (!isExpanded) {
+      listRef.current?.scrollToOffset({ offset: 0, animated: false });
     }
   }, [isExpanded]);
 
@@ -126,7 +120,10 @@ export function ForecastSheet({
   const header = (
     <>
       <View
-        style={{ marginBottom: isExpanded ? spacing.md : bottomSpace }}
+        style={{
+          gap: isCompact ? 0 : spacing.xs,
+          marginBottom: isExpanded ? spacing.sm : bottomSpace,
+        }}
         onLayout={({ nativeEvent: { layout } }) =>
           onCollapsedHeightChange(
             SHEET_HANDLE_HEIGHT + Math.round(layout.height) + bottomSpace,
@@ -163,7 +160,8 @@ export function ForecastSheet({
 
   return (
     <Sheet
-      ref={sheetRef}
+      index={isExpanded ? 1 : 0}
+      animateOnMount={false}
       snapPoints={snapPoints}
       activeOffsetY={VERTICAL_DRAG_OFFSETS}
       onChange={index => onExpandedChange(index > 0)}

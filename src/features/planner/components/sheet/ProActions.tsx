@@ -19,12 +19,17 @@ export function ProActions() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const runProAction = useAppStore('billing', state => state.runProAction);
+  const dayCount = useAppStore('planner', plan => plan.tripDays.length);
   return (
     <View style={styles.row}>
       {PRO_ACTIONS.map(({ screen, textKey, icon }) => (
         <Chip
           key={screen}
-          text={t(`planner.actions.${textKey}`)}
+          text={
+            screen === 'TripDays' && dayCount > 0
+              ? t('planner.actions.dayPlan', { dayCount })
+              : t(`planner.actions.${textKey}`)
+          }
           icon={icon}
           iconColor={colors.pro}
           onPress={() => runProAction(() => navigation.navigate(screen))}

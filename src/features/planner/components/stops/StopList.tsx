@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 import { getEta } from '../../../../domain/forecast/routeWeather';
-import type { Stop } from '../../../../domain/route/types';
+import type { BubblePoint, Stop } from '../../../../domain/route/types';
 import { AppText } from '../../../../shared/components/AppText';
 import { Button } from '../../../../shared/components/Button';
 import { NoticeLine } from '../../../../shared/components/NoticeLine';
@@ -43,12 +43,10 @@ export function StopList() {
     return null;
   }
   const departure = selectShownDeparture(plan, now);
-  const waypoints = selectPlannedRoute(plan)?.points.filter(
-    point => point.placeLabel !== null,
-  );
+  const points = selectPlannedRoute(plan)?.points ?? [];
+  const stopPoints = points.filter(point => point.dwellS > 0);
 
-  const describeArrival = (waypointIndex: number): string => {
-    const point = waypoints?.[waypointIndex];
+  const describeArrival = (point: BubblePoint | undefined): string => {
     if (!point) {
       return t('stops.unknownArrival');
     }
@@ -67,9 +65,7 @@ export function StopList() {
       <EndpointRow
         place={origin}
         icon="circle-double"
-        detail={t('stops.leave', {
-          time: format.formatDayAndTime(departure, origin, now),
-        })}
+        detail={format.formatDayAndTime(departure, origin, now)}
       />
       {stops.length === 0 ? (
         <View style={styles.empty}>
@@ -88,7 +84,7 @@ export function StopList() {
             <StopCard
               stop={stop}
               index={index}
-              detail={describeArrival(index + 1)}
+              detail={describeArrival(stopPoints[index])}
             />
           )}
           onDragEnd={({ fromIndex, toIndex }) => {
@@ -101,7 +97,7 @@ export function StopList() {
       <EndpointRow
         place={destination}
         icon="map-marker"
-        detail={describeArrival(stops.length + 1)}
+        detail={describeArrival(points.at(-1))}
       />
       {stops.length > 0 && (
         <View style={styles.order}>
