@@ -1,10 +1,12 @@
 import type { createApp } from '../../src/app/createApp';
 import type { FakeServices } from '../fakes/createFakeServices';
+import type { DriveSimulator } from '../simulation/createDriveSimulator';
 
 /** The running app and its fakes. */
 export interface PreviewContext
   extends Pick<ReturnType<typeof createApp>, 'stores' | 'navigation'> {
   services: FakeServices;
+  simulator: DriveSimulator;
 }
 
 /** Matches a visible element's whole accessible name, placeholder or text. */

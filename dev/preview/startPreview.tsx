@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 import { AppRegistry } from 'react-native';
 import { createApp } from '../../src/app/createApp';
+import { createDriveSimulator } from '../simulation/createDriveSimulator';
 import { createPreviewServices } from './createPreviewServices';
 import { getPanelElement, setLandscape, showError } from './frame';
 import { ControlPanel } from './panel/ControlPanel';
@@ -29,7 +30,11 @@ async function launchApp() {
   const scenario = getRequestedScenario();
   const { fakes, services } = await createPreviewServices(scenario);
   const { App, stores, navigation, whenReady } = createApp(services);
-  const context = { services: fakes, stores, navigation };
+  const simulator = createDriveSimulator(fakes, stores.trip);
+  if (!scenario) {
+    simulator.followTripStarts();
+  }
+  const context = { services: fakes, stores, navigation, simulator };
   window.preview = context;
 
   setLandscape(scenario?.isLandscape ?? false);

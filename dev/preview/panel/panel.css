@@ -63,3 +63,11 @@
   color: inherit;
   font: inherit;
 }
+
+.panel-notifications {
+  display: grid;
+  gap: 8px;
+  margin: 0;
+  padding-left: 20px;
+  white-space: pre-line;
+}

@@ -14,13 +14,21 @@ const STATUS_INTERVAL_MS = 10 * SECOND_MS;
 const WATCHDOG_INTERVAL_MS = MINUTE_MS;
 const WATCHDOG_DELAY_MS = 5 * MINUTE_MS;
 
+function isStatusDue(shown: ActiveTrip, current: ActiveTrip): boolean {
+  return (
+    Math.abs(current.updatedAt - shown.updatedAt) >= STATUS_INTERVAL_MS ||
+    current.gpsState !== shown.gpsState ||
+    current.forecast !== shown.forecast
+  );
+}
+
 /** The notifications and haptics of one trip. No method rejects. */
 export function createTripNotifier(stores: CoreStores, tripId: string) {
   const { t, settings, formatter, device, notices } = stores;
   const { pushChannel, surfacePublisher, haptics } = stores.services;
   let isStopped = false;
   let hasReportedFailure = false;
-  let statusCheckedAt = -Infinity;
+  let statusTrip: ActiveTrip | null = null;
   let shownStatusText = '';
   let watchdogScheduledAt = -Infinity;
 
@@ -136,8 +144,8 @@ export function createTripNotifier(stores: CoreStores, tripId: string) {
       if (isStopped) {
         return;
       }
-      if (Math.abs(now - statusCheckedAt) >= STATUS_INTERVAL_MS) {
-        statusCheckedAt = now;
+      if (!statusTrip || isStatusDue(statusTrip, activeTrip)) {
+        statusTrip = activeTrip;
         updateStatus(activeTrip);
       }
       if (Math.abs(now - watchdogScheduledAt) >= WATCHDOG_INTERVAL_MS) {

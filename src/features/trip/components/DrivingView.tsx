@@ -1,0 +1,146 @@
+import { useMemo, useState } from 'react';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { findPointAtDistance } from '../../../domain/route/schedule';
+import type { ActiveTrip } from '../../../domain/trip/types';
+import { AlertBanners } from '../../../shared/components/AlertBanners';
+import { RouteMap } from '../../../shared/components/map/RouteMap';
+import { describeTrip } from '../../../shared/format/tripTexts';
+import { useFormatter } from '../../../shared/hooks/useFormatter';
+import { useRadarLayer } from '../../../shared/hooks/useRadarLayer';
+import { useWakeLock } from '../../../shared/hooks/useWakeLock';
+import { colors, sizes, spacing } from '../../../shared/theme';
+import { useFollowCamera } from '../hooks/useFollowCamera';
+import { useMapArea } from '../hooks/useMapArea';
+import { HazardCard } from './HazardCard';
+import { MapControls } from './MapControls';
+import { StatusBanner } from './StatusBanner';
+import { type TripConfirmation, TripDialogs } from './TripDialogs';
+import { TripPanel } from './TripPanel';
+
+/** Narrower than this, in points at a font scale of 1, the hazard card is compact. */
+const MIN_REGULAR_WIDTH = 360;
+
+interface DrivingViewProps {
+  trip: ActiveTrip;
+  onBack(): void;
+  onEnd(): void;
+}
+
+export function DrivingView({ trip, onBack, onEnd }: DrivingViewProps) {
+  const format = useFormatter();
+  const insets = useSafeAreaInsets();
+  const { width, height, fontScale } = useWindowDimensions();
+  const isLandscape = width > height;
+  const [confirmation, setConfirmation] = useState<TripConfirmation | null>(
+    null,
+  );
+  const [isRadarOn, setIsRadarOn] = useState(true);
+  const mapArea = useMapArea();
+  const follow = useFollowCamera(trip, mapArea.padding);
+  const radar = useRadarLayer({ isOn: isRadarOn, center: follow.center });
+  useWakeLock();
+
+  const { route, forecast } = trip;
+  const passedIndex = findPointAtDistance(route.points, trip.progressM).index;
+  const bubblesAhead = useMemo(
+    () => forecast.bubbles.slice(passedIndex + 1),
+    [forecast, passedIndex],
+  );
+  const texts = describeTrip(format, trip);
+
+  return (
+    <View style={styles.screen}>
+      <RouteMap
+        route={route}
+        forecast={forecast}
+        underlay={radar.scene}
+        camera={follow.camera}
+        position={trip.gpsState === 'ok' ? trip.position : null}
+        labelledBubbles={bubblesAhead}
+        onUserMove={follow.stopFollowing}
+      />
+      <View
+        style={[
+          styles.overlay,
+          isLandscape && styles.landscape,
+          {
+            paddingTop: insets.top + spacing.sm,
+            paddingRight: insets.right + spacing.md,
+            paddingLeft: insets.left + spacing.md,
+          },
+        ]}
+      >
+        <View style={isLandscape ? styles.sideColumn : styles.topColumn}>
+          <ScrollView
+            bounces={false}
+            style={styles.scroll}
+            contentContainerStyle={styles.stack}
+          >
+            <AlertBanners forecast={forecast} subject="trip" isLarge />
+            <HazardCard
+              trip={trip}
+              texts={texts}
+              isCompact={isLandscape || width / fontScale < MIN_REGULAR_WIDTH}
+            />
+            <StatusBanner trip={trip} />
+          </ScrollView>
+        </View>
+        <View style={styles.mapArea} onLayout={mapArea.onLayout}>
+          <MapControls
+            trip={trip}
+            radar={radar}
+            isRadarOn={isRadarOn}
+            isFollowing={follow.isFollowing}
+            height={mapArea.height}
+            onToggleRadar={() => setIsRadarOn(!isRadarOn)}
+            onRecenter={follow.startFollowing}
+          />
+        </View>
+      </View>
+      <TripPanel
+        texts={texts}
+        isLandscape={isLandscape}
+        valuesWidth={
+          (isLandscape ? width / 2 : width - spacing.xxl) / fontScale
+        }
+        onBack={onBack}
+        onEnd={() => setConfirmation('endTrip')}
+        onSkipStop={
+          trip.nextStop ? () => setConfirmation('skipStop') : undefined
+        }
+      />
+      <TripDialogs
+        trip={trip}
+        confirmation={confirmation}
+        onClose={() => setConfirmation(null)}
+        onEnd={onEnd}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.background },
+  overlay: {
+    flex: 1,
+    gap: spacing.sm,
+    paddingBottom: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+  landscape: { flexDirection: 'row' },
+  topColumn: { flexShrink: 1 },
+  sideColumn: { width: '48%', pointerEvents: 'box-none' },
+  scroll: { flexGrow: 0 },
+  stack: { gap: spacing.sm },
+  mapArea: {
+    flex: 1,
+    minHeight: 2 * sizes.drivingTouchTarget + spacing.sm,
+    pointerEvents: 'box-none',
+  },
+});

@@ -1,0 +1,39 @@
+import { useMemo, useState } from 'react';
+import {
+  type LayoutChangeEvent,
+  type LayoutRectangle,
+  useWindowDimensions,
+} from 'react-native';
+import type { MapPadding } from '../../../services/map/MapRenderer';
+
+/** The driver's marker stays this far above the bottom of the uncovered map, clear of the credits. */
+const DRIVER_INSET = 110;
+/** In a short area the marker stays at least this far down, as a fraction of its height. */
+const MIN_DRIVER_FRACTION = 0.45;
+
+/**
+ * Measures the part of the map that no panel covers, and returns the padding
+ * that puts the camera's centre low in it. The area's parent must start at
+ * the window's top left corner.
+ */
+export function useMapArea() {
+  const window = useWindowDimensions();
+  const [area, setArea] = useState<LayoutRectangle | null>(null);
+  const padding = useMemo((): MapPadding => {
+    const { x, y, width, height } = area ?? { ...window, x: 0, y: 0 };
+    const driverY =
+      y + Math.max(height - DRIVER_INSET, height * MIN_DRIVER_FRACTION);
+    const belowCenter = 2 * driverY - window.height;
+    return {
+      top: Math.max(belowCenter, 0),
+      right: Math.max(window.width - x - width, 0),
+      bottom: Math.max(-belowCenter, 0),
+      left: x,
+    };
+  }, [area, window]);
+  return {
+    padding,
+    height: area?.height ?? window.height,
+    onLayout: (event: LayoutChangeEvent) => setArea(event.nativeEvent.layout),
+  };
+}
