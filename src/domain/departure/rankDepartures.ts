@@ -18,18 +18,23 @@ export interface DepartureCandidate extends DepartureRating {
   score: number;
 }
 
-/** Each dial value from `start` until `windowMs` later, except those before `now`. */
-export function listWindowDepartures(
+/** Two dial values. Both are candidates. */
+interface DepartureWindow {
+  first: EpochMs;
+  last: EpochMs;
+}
+
+/** Starts at `start`, or at `now` if that is later, and stays within the dial's range. */
+export function getDepartureWindow(
   start: EpochMs,
   windowMs: number,
   now: EpochMs,
-): EpochMs[] {
+): DepartureWindow {
   const first = snapDeparture(
     ceilTime(Math.max(start, now), DIAL_STEP_MS),
     now,
   );
-  const last = snapDeparture(first + windowMs, now);
-  return range(first, last + DIAL_STEP_MS, DIAL_STEP_MS);
+  return { first, last: snapDeparture(first + windowMs, now) };
 }
 
 /** True when an alert between two bubbles is worse than every bubble. It adds no score. */
@@ -40,12 +45,13 @@ function hasUnscoredAlert(candidate: DepartureCandidate): boolean {
   );
 }
 
-/** Best first. Missing data ranks last, and the earliest departure wins a tie. */
+/** Each dial value of the window, best first. Missing data ranks last, and the earliest departure wins a tie. */
 export function rankDepartures(
   weather: RouteWeather,
-  departures: EpochMs[],
+  { first, last }: DepartureWindow,
   vehicleType: VehicleType,
 ): DepartureCandidate[] {
+  const departures = range(first, last + DIAL_STEP_MS, DIAL_STEP_MS);
   const ratings = rateDepartures(weather, departures, vehicleType);
   const shortestS = Math.min(...ratings.map(rating => rating.durationS));
   const candidates = ratings.map(rating => {

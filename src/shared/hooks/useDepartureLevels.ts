@@ -1,36 +1,18 @@
 import { range } from 'es-toolkit';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { DIAL_RANGE_MS } from '../../domain/departure/dial';
-import {
-  haveEqualRatingInputs,
-  rateDepartures,
-} from '../../domain/departure/rateDepartures';
+import { rateDepartures } from '../../domain/departure/rateDepartures';
 import type { RouteWeather } from '../../domain/forecast/routeWeather';
 import type { DisplayLevel } from '../../domain/hazard/types';
 import { type EpochMs, floorTime, HOUR_MS } from '../../domain/time/units';
 import { useAppStore } from '../../store/StoresProvider';
+import { useStableWeather } from './useStableWeather';
 
 export interface DepartureLevel {
   /** The start of an hour. */
   departure: EpochMs;
   /** The worst level of the route. `unknown` for hours that are not loaded. */
   level: DisplayLevel;
-}
-
-/** `weather` is a new object each minute. The result is one only when its values change. */
-function useStableWeather(weather: RouteWeather | null): RouteWeather | null {
-  const [stableWeather, setStableWeather] = useState(weather);
-  const isUnchanged = useMemo(
-    () =>
-      weather && stableWeather
-        ? haveEqualRatingInputs(weather, stableWeather)
-        : weather === stableWeather,
-    [weather, stableWeather],
-  );
-  if (!isUnchanged) {
-    setStableWeather(weather);
-  }
-  return stableWeather;
 }
 
 /**

@@ -1,3 +1,98 @@
-export function PurchaseSheet() {
-  return null;
+import BottomSheet, {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  BottomSheetView,
+} from '@gorhom/bottom-sheet';
+import { useTranslation } from 'react-i18next';
+import { Modal, StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  GestureHandlerRootView,
+  ScrollView,
+} from 'react-native-gesture-handler';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, sizes, spacing, surfaces } from '../../../shared/theme';
+import { useAppStore } from '../../../store/StoresProvider';
+import { ProBenefits } from './ProBenefits';
+import { PurchaseControls } from './PurchaseControls';
+
+/** The sheet's handle, and the gap above the sheet at its tallest. */
+const TOP_CLEARANCE = 32;
+
+function Backdrop(props: BottomSheetBackdropProps) {
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel=""
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={1}
+      style={[props.style, styles.backdrop]}
+    />
+  );
 }
+
+/** The `Modal` confines screen readers to the sheet, and handles Android's back button. */
+export function PurchaseSheet() {
+  const { t } = useTranslation();
+  const isOpen = useAppStore('billing', state => state.isSheetOpen);
+  const closeSheet = useAppStore('billing', state => state.closePurchaseSheet);
+  const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      visible={isOpen}
+      aria-label={t('billing.title')}
+      animationType={useReducedMotion() ? 'none' : 'fade'}
+      onRequestClose={closeSheet}
+    >
+      <GestureHandlerRootView style={styles.root}>
+        <BottomSheet
+          enablePanDownToClose
+          accessible={false}
+          accessibilityRole="none"
+          accessibilityLabel={null}
+          backdropComponent={Backdrop}
+          backgroundStyle={surfaces.bottomPanel}
+          handleIndicatorStyle={styles.handle}
+          onClose={closeSheet}
+        >
+          <BottomSheetView>
+            <View
+              style={[
+                styles.content,
+                {
+                  maxHeight: height - insets.top - TOP_CLEARANCE,
+                  paddingBottom: insets.bottom + spacing.xs,
+                },
+              ]}
+            >
+              <ScrollView bounces={false} tabIndex={0}>
+                <ProBenefits />
+              </ScrollView>
+              <PurchaseControls />
+            </View>
+          </BottomSheetView>
+        </BottomSheet>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1 },
+  backdrop: { backgroundColor: colors.scrim },
+  handle: { backgroundColor: colors.tick, width: sizes.iconTile },
+  content: {
+    alignSelf: 'center',
+    gap: spacing.md,
+    width: '100%',
+    maxWidth: sizes.maxContentWidth,
+    paddingHorizontal: spacing.lg,
+  },
+});

@@ -1,0 +1,74 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { AppText } from '../../../shared/components/AppText';
+import { Icon } from '../../../shared/components/Icon';
+import { IconTile } from '../../../shared/components/IconTile';
+import { colors, iconSizes, radii, spacing } from '../../../shared/theme';
+
+/** In a shorter window the crown is small, so that the benefits fit. */
+const MIN_TALL_WINDOW_HEIGHT = 700;
+
+const BENEFITS = [
+  { key: 'compare', icon: 'source-branch' },
+  { key: 'bestDeparture', icon: 'clock-star-four-points-outline' },
+  { key: 'tripDays', icon: 'bed' },
+  { key: 'radar', icon: 'radar' },
+] as const;
+
+export function ProBenefits() {
+  const { t } = useTranslation();
+  const isTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
+  return (
+    <View style={styles.benefits}>
+      <View style={styles.header}>
+        <View style={isTall ? styles.titleColumn : styles.titleRow}>
+          <View style={isTall && styles.crown}>
+            <Icon
+              name="crown"
+              size={isTall ? iconSizes.xxl : iconSizes.xl}
+              color={colors.pro}
+            />
+          </View>
+          <AppText role="heading" variant="title">
+            {t('billing.title')}
+          </AppText>
+        </View>
+        <AppText
+          variant="caption"
+          color={colors.textSecondary}
+          style={styles.subtitle}
+        >
+          {t('billing.subtitle')}
+        </AppText>
+      </View>
+      {BENEFITS.map(({ key, icon }) => (
+        <View key={key} accessible style={styles.benefit}>
+          <IconTile icon={icon} />
+          <View style={styles.texts}>
+            <AppText variant="bodyStrong">
+              {t(`billing.benefits.${key}.title`)}
+            </AppText>
+            <AppText variant="caption" color={colors.textSecondary}>
+              {t(`billing.benefits.${key}.description`)}
+            </AppText>
+          </View>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  benefits: { gap: spacing.md, paddingVertical: spacing.xs },
+  header: { alignItems: 'center', gap: spacing.xs, marginBottom: spacing.xs },
+  titleColumn: { alignItems: 'center', gap: spacing.md },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  crown: {
+    padding: spacing.md,
+    borderRadius: radii.pill,
+    backgroundColor: colors.proTint,
+  },
+  subtitle: { textAlign: 'center' },
+  benefit: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  texts: { flex: 1 },
+});
