@@ -1,4 +1,3 @@
-import type { Place } from '../../src/domain/route/types';
 import { HOUR_MS } from '../../src/domain/time/units';
 import type { FakeServices } from '../fakes/createFakeServices';
 import type {
@@ -6,8 +5,8 @@ import type {
   Scenario,
   ScenarioStep,
 } from '../preview/Scenario';
-import { waitUntil } from '../preview/runSteps';
-import { getTown } from '../sampleData/highways';
+import { getTown } from '../sampleData/loadSampleData';
+import { finishOnboarding, planRoute } from './shared/appState';
 
 type ProScreen = 'Compare' | 'BestDeparture' | 'TripDays';
 
@@ -22,25 +21,13 @@ const STORM_TOWNS = ['Denver, CO', 'Salt Lake City, UT'];
 const LONG_HAUL_TOWNS = ['Chicago, IL', 'Fargo, ND', 'Seattle, WA'];
 const BUY_BUTTON = /^Get Pro/;
 
-async function openPlanner(
-  { stores, navigation }: PreviewContext,
-  towns: string[],
-) {
-  await stores.settings
-    .getState()
-    .updateSettings({ onboarded: true, vehicleType: 'truck' });
-  const places: Place[] = towns.map(getTown);
-  const planner = stores.planner.getState();
-  planner.setOrigin(places[0]);
-  planner.setDestination(places[places.length - 1]);
-  places.slice(1, -1).forEach(planner.addStop);
-  await waitUntil(
-    () =>
-      stores.planner.getState().routing.status === 'ready' &&
-      navigation.getCurrentRoute()?.name === 'Routes',
-    'the route and the Routes screen',
-  );
-  navigation.navigate('Planner');
+async function openPlanner(context: PreviewContext, towns: string[]) {
+  await finishOnboarding(context);
+  await planRoute(context, towns[0], towns.at(-1));
+  for (const town of towns.slice(1, -1)) {
+    context.stores.planner.getState().addStop(getTown(town));
+  }
+  context.navigation.navigate('Planner');
 }
 
 function createProScenario(
@@ -80,17 +67,17 @@ function createPurchaseScenario(
   };
 }
 
-/** Makes every forecast request after the first `batchCount` fail. */
-function failLaterBatches({ forecastSource }: FakeServices, batchCount = 1) {
+/** Makes every forecast request after the first fail. */
+function failLaterBatches({ forecastSource }: FakeServices) {
   const { fetchForecasts } = forecastSource;
   forecastSource.fetchForecasts = batch => {
-    const hasFailed = forecastSource.requests.length >= batchCount;
+    const hasFailed = forecastSource.requests.length > 0;
     forecastSource.setFailure(hasFailed ? 'server' : null);
     return fetchForecasts(batch);
   };
 }
 
-/** Makes the second request for paths, which is Compare's, use `setUpRouter`. */
+/** Calls `setUpRouter` when Compare asks for its options, after the route is planned. */
 function afterPlanning(setUpRouter: (router: FakeServices['router']) => void) {
   return ({ router }: FakeServices) => {
     const { findAlternativePaths } = router;

@@ -1,4 +1,4 @@
-import { sum, sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit';
 import {
   type FractionalIndex,
   getRouteLengthM,
@@ -17,7 +17,7 @@ function slicePath(
   start: FractionalIndex,
   end: FractionalIndex,
 ): RoutePath {
-  const { path, cumulativeDistancesM } = route;
+  const { path } = route;
   const firstIndex = Math.floor(start);
   const lastIndex = Math.ceil(end);
   const segmentDurationsS = path.segmentDurationsS.slice(firstIndex, lastIndex);
@@ -25,9 +25,8 @@ function slicePath(
     path.segmentDurationsS[firstIndex] * (start - firstIndex);
   segmentDurationsS[segmentDurationsS.length - 1] -=
     path.segmentDurationsS[lastIndex - 1] * (lastIndex - end);
-  const lengthM =
-    interpolateTotal(cumulativeDistancesM, end) -
-    interpolateTotal(cumulativeDistancesM, start);
+  const measureSlice = (totals: Float64Array) =>
+    Math.round(interpolateTotal(totals, end) - interpolateTotal(totals, start));
 
   return {
     geometry: [
@@ -50,8 +49,8 @@ function slicePath(
         name,
         startIndex: Math.max(startIndex - firstIndex, 0),
       })),
-    distanceM: Math.round(lengthM),
-    durationS: Math.round(sum(segmentDurationsS)),
+    distanceM: measureSlice(route.cumulativeDistancesM),
+    durationS: measureSlice(route.cumulativeDurationsS),
     ignoresVehicleLimits: path.ignoresVehicleLimits,
   };
 }

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../shared/components/AppText';
+import { FeatureRow } from '../../../shared/components/FeatureRow';
 import { Icon } from '../../../shared/components/Icon';
-import { IconTile } from '../../../shared/components/IconTile';
 import { colors, iconSizes, radii, spacing } from '../../../shared/theme';
 
 /** In a shorter window the crown is small, so that the benefits fit. */
@@ -42,17 +42,12 @@ export function ProBenefits() {
         </AppText>
       </View>
       {BENEFITS.map(({ key, icon }) => (
-        <View key={key} accessible style={styles.benefit}>
-          <IconTile icon={icon} />
-          <View style={styles.texts}>
-            <AppText variant="bodyStrong">
-              {t(`billing.benefits.${key}.title`)}
-            </AppText>
-            <AppText variant="caption" color={colors.textSecondary}>
-              {t(`billing.benefits.${key}.description`)}
-            </AppText>
-          </View>
-        </View>
+        <FeatureRow
+          key={key}
+          icon={icon}
+          title={t(`billing.benefits.${key}.title`)}
+          detail={t(`billing.benefits.${key}.description`)}
+        />
       ))}
     </View>
   );
@@ -69,6 +64,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.proTint,
   },
   subtitle: { textAlign: 'center' },
-  benefit: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  texts: { flex: 1 },
 });

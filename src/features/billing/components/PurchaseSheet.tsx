@@ -1,4 +1,4 @@
-import BottomSheet, {
+import {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
   BottomSheetView,
@@ -11,13 +11,11 @@ import {
 } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, sizes, spacing, surfaces } from '../../../shared/theme';
+import { Sheet, SHEET_HANDLE_HEIGHT } from '../../../shared/components/Sheet';
+import { colors, sizes, spacing } from '../../../shared/theme';
 import { useAppStore } from '../../../store/StoresProvider';
 import { ProBenefits } from './ProBenefits';
 import { PurchaseControls } from './PurchaseControls';
-
-/** The sheet's handle, and the gap above the sheet at its tallest. */
-const TOP_CLEARANCE = 32;
 
 function Backdrop(props: BottomSheetBackdropProps) {
   return (
@@ -52,14 +50,10 @@ export function PurchaseSheet() {
       onRequestClose={closeSheet}
     >
       <GestureHandlerRootView style={styles.root}>
-        <BottomSheet
+        <Sheet
+          enableDynamicSizing
           enablePanDownToClose
-          accessible={false}
-          accessibilityRole="none"
-          accessibilityLabel={null}
           backdropComponent={Backdrop}
-          backgroundStyle={surfaces.bottomPanel}
-          handleIndicatorStyle={styles.handle}
           onClose={closeSheet}
         >
           <BottomSheetView>
@@ -67,7 +61,8 @@ export function PurchaseSheet() {
               style={[
                 styles.content,
                 {
-                  maxHeight: height - insets.top - TOP_CLEARANCE,
+                  maxHeight:
+                    height - insets.top - spacing.sm - SHEET_HANDLE_HEIGHT,
                   paddingBottom: insets.bottom + spacing.xs,
                 },
               ]}
@@ -78,7 +73,7 @@ export function PurchaseSheet() {
               <PurchaseControls />
             </View>
           </BottomSheetView>
-        </BottomSheet>
+        </Sheet>
       </GestureHandlerRootView>
     </Modal>
   );
@@ -87,7 +82,6 @@ export function PurchaseSheet() {
 const styles = StyleSheet.create({
   root: { flex: 1 },
   backdrop: { backgroundColor: colors.scrim },
-  handle: { backgroundColor: colors.tick, width: sizes.iconTile },
   content: {
     alignSelf: 'center',
     gap: spacing.md,

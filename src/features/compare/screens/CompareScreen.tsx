@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getBounds } from '../../../domain/geo/measure';
 import type { SampledRoute } from '../../../domain/route/types';
-import { BackButton } from '../../../shared/components/BackButton';
 import { Button } from '../../../shared/components/Button';
 import { MapCredits } from '../../../shared/components/map/MapCredits';
+import { MapOverlayLayout } from '../../../shared/components/map/MapOverlayLayout';
 import { RouteMap } from '../../../shared/components/map/RouteMap';
 import { NoticeLine } from '../../../shared/components/NoticeLine';
 import { StatusMessage } from '../../../shared/components/StatusMessage';
@@ -15,7 +14,7 @@ import { joinDetails } from '../../../shared/format/createFormatter';
 import { useFormatter } from '../../../shared/hooks/useFormatter';
 import { useNow } from '../../../shared/hooks/useNow';
 import { createBoundsCamera } from '../../../shared/map/cameras';
-import { colors, sizes, spacing } from '../../../shared/theme';
+import { sizes, spacing } from '../../../shared/theme';
 import {
   selectPlannedRoute,
   selectShownDeparture,
@@ -53,7 +52,6 @@ function Comparison({ plannedRoute }: { plannedRoute: SampledRoute }) {
   const format = useFormatter();
   const { t } = format;
   const navigation = useNavigation();
-  const insets = useSafeAreaInsets();
   const { planner } = useStores();
   const now = useNow();
   const departure = useAppStore('planner', plan =>
@@ -78,6 +76,7 @@ function Comparison({ plannedRoute }: { plannedRoute: SampledRoute }) {
     () => buildOptionsScene(routes, options),
     [routes, options],
   );
+  const camera = useOptionsCamera(routes, panelHeight);
 
   function confirmSelection() {
     if (!isPlanned) {
@@ -114,17 +113,17 @@ function Comparison({ plannedRoute }: { plannedRoute: SampledRoute }) {
     );
 
   return (
-    <View style={styles.screen}>
-      <RouteMap
-        route={selected.route}
-        forecast={selected.forecast}
-        underlay={underlay}
-        camera={useOptionsCamera(routes, panelHeight)}
-      />
-      <View style={[styles.controls, { paddingTop: insets.top + spacing.md }]}>
-        <BackButton />
-        <MapCredits />
-      </View>
+    <MapOverlayLayout
+      map={
+        <RouteMap
+          route={selected.route}
+          forecast={selected.forecast}
+          underlay={underlay}
+          camera={camera}
+        />
+      }
+      credits={<MapCredits />}
+    >
       <ComparePanel
         title={t('compare.title')}
         subtitle={joinDetails(
@@ -154,18 +153,6 @@ function Comparison({ plannedRoute }: { plannedRoute: SampledRoute }) {
           />
         )}
       </ComparePanel>
-    </View>
+    </MapOverlayLayout>
   );
 }
-
-const styles = StyleSheet.create({
-  screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.background },
-  controls: {
-    flex: 1,
-    alignItems: 'flex-start',
-    justifyContent: 'space-between',
-    paddingHorizontal: spacing.lg,
-    paddingBottom: spacing.xs,
-    pointerEvents: 'box-none',
-  },
-});

@@ -23,7 +23,9 @@ export function useWholeRoutePlan(): WholeRoutePlan {
     () =>
       navigation.addListener('focus', () => {
         if (suspendedPlan) {
-          planner.getState().restorePlan(suspendedPlan);
+          // Cancels a request that an edit of the day left in flight.
+          planner.getState().startNewPlan();
+          planner.setState(suspendedPlan);
           setSuspendedPlan(null);
         }
       }),
