@@ -27,8 +27,6 @@ export interface RadarView {
   status: 'loading' | 'ready' | 'unavailable' | 'notCovered';
   /** The source of `frames`. */
   source: RadarSource | null;
-  /** True when a preferred source failed. */
-  isFallback: boolean;
   /** Oldest first. Unless `status` is `ready`, at most the last observed frame. */
   frames: RadarFrame[];
   /** The history that `frames` were requested for. The source may hold less. */
@@ -38,7 +36,6 @@ export interface RadarView {
 const EMPTY_VIEW: RadarView = {
   status: 'loading',
   source: null,
-  isFallback: false,
   frames: [],
   historyMs: FREE_HISTORY_MS,
 };
@@ -148,7 +145,7 @@ export function createRadarStore({
       const names = { failed: candidates[0].name, name: result.source.name };
       notices.getState().showNotice(t('radar.sourceSwitched', names));
     }
-    setView(display, { ...result, status: 'ready', isFallback, historyMs });
+    setView(display, { ...result, status: 'ready', historyMs });
   }
 
   function loadIfNeeded(display: RadarDisplay): void {

@@ -56,7 +56,7 @@ const styles = StyleSheet.create({
   legend: {
     flexDirection: 'row',
     alignItems: 'center',
-    flexGrow: 1,
+    flex: 1,
     gap: spacing.sm,
     minHeight: sizes.touchTarget,
   },

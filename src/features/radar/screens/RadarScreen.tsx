@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -48,6 +49,10 @@ export function RadarScreen() {
     () => frame && source && buildRadarScene(frames, frame, source.maxZoom),
     [frames, frame, source],
   );
+  const weatherCredit = compact([
+    source?.credit.text,
+    route && t('common.credits.forecast'),
+  ]).join('\n');
 
   return (
     <MapOverlayLayout
@@ -72,7 +77,7 @@ export function RadarScreen() {
           />
         </>
       }
-      credits={<MapCredits weatherCredit={source?.credit.text} />}
+      credits={<MapCredits weatherCredit={weatherCredit} />}
     >
       <BottomPanel>
         {status !== 'ready' && (
