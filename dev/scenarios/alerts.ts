@@ -4,14 +4,28 @@ import { finishOnboarding, planRoute } from './shared/appState';
 
 const WAIT_FOR_ALERTS = { waitFor: 'High Wind Warning' };
 
-async function openAlerts(context: PreviewContext) {
+async function openPlanner(context: PreviewContext) {
   await finishOnboarding(context);
   await planRoute(context);
   context.navigation.navigate('Planner');
+}
+
+async function openAlerts(context: PreviewContext) {
+  await openPlanner(context);
   context.navigation.navigate('Alerts', { subject: 'plan' });
 }
 
 export const scenarios: Scenario[] = [
+  {
+    name: 'alerts-banner',
+    setUpApp: openPlanner,
+    steps: [{ waitFor: 'High Wind Warning until 6 PM' }],
+  },
+  {
+    name: 'alerts-banner-with-radar',
+    setUpApp: openPlanner,
+    steps: [{ press: 'Radar' }, { waitFor: 'Radar 8:00 AM' }],
+  },
   {
     name: 'alerts-loading',
     setUpServices: ({ alertFeed }) => alertFeed.setDelay(Infinity),

@@ -1,4 +1,3 @@
-import type { Settings } from '../../src/domain/settings/types';
 import { HOUR_MS, MINUTE_MS } from '../../src/domain/time/units';
 import type { FakeServices } from '../fakes/createFakeServices';
 import type { PreviewContext, Scenario } from '../preview/Scenario';
@@ -7,20 +6,14 @@ import { finishOnboarding, planRoute } from './shared/appState';
 const WAIT_FOR_FRAMES = { waitFor: 'Play' };
 
 /** Opens Radar two hours into the sample storm, with the sample route and a position. */
-async function openRadar(
-  context: PreviewContext,
-  settings: Partial<Settings> = {},
-) {
+async function openRadar(context: PreviewContext) {
   const { services, stores, navigation } = context;
   services.clock.advanceTime(2 * HOUR_MS + 4 * MINUTE_MS, HOUR_MS);
-  await finishOnboarding(context, settings);
+  await finishOnboarding(context);
   await planRoute(context);
   await stores.location.getState().findPosition();
   navigation.navigate('Radar');
 }
-
-const openRadarAsPro = (context: PreviewContext) =>
-  openRadar(context, { isPro: true });
 
 function failAllSources({ radarSources }: FakeServices) {
   radarSources.forEach(source => source.setFailure('server'));
@@ -101,7 +94,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'radar-pro-history',
     setUpServices: ({ billing }) => billing.setEntitlement(true),
-    setUpApp: openRadarAsPro,
+    setUpApp: openRadar,
     steps: [WAIT_FOR_FRAMES],
   },
   {
@@ -110,7 +103,7 @@ export const scenarios: Scenario[] = [
       billing.setEntitlement(true);
       radarSources[0].setHistoryLength(2 * HOUR_MS);
     },
-    setUpApp: openRadarAsPro,
+    setUpApp: openRadar,
     steps: [WAIT_FOR_FRAMES],
   },
 ];

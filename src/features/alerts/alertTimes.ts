@@ -25,7 +25,15 @@ export function describeValidTimes(
   return format.t('alerts.validRange', { start, end });
 }
 
-/** "You are inside it 10:35 AM to 11:38 AM", and "Mile 130 to 190". */
+/** "10:35" for a range from "10:35 AM" to "11:38 AM". Any other `start` is unchanged. */
+function omitRepeatedMeridiem(start: string, end: string): string {
+  const meridiem = /^\d+:\d+( [AP]M)$/.exec(end)?.[1];
+  return meridiem && start.endsWith(meridiem)
+    ? start.slice(0, -meridiem.length)
+    : start;
+}
+
+/** "You are inside it 10:35 to 11:38 AM", and "Mile 130 to 190". */
 export function describePass(
   format: Formatter,
   pass: AlertPass,
@@ -41,7 +49,7 @@ export function describePass(
   const end = format.formatEta(exit, entry);
   const key = pass.isInEffect ? 'alerts.inside' : 'alerts.passing';
   return {
-    timeText: format.t(key, { start, end }),
+    timeText: format.t(key, { start: omitRepeatedMeridiem(start, end), end }),
     rangeText: upperFirst(format.formatMarkerRange(pass)),
   };
 }

@@ -1,14 +1,9 @@
+import { buildFormatter } from '../../../test/buildFormatter';
 import { NOW } from '../../../test/builders';
 import { MINUTE_MS } from '../../domain/time/units';
-import { createTranslator } from '../../i18n/createTranslator';
-import { createFormatter } from './createFormatter';
 import { describeRadar } from './radarTexts';
 
-const format = createFormatter(
-  { tempUnit: 'F', distUnit: 'mi' },
-  { uses24HourClock: false, timeZone: 'America/Denver' },
-  createTranslator(),
-);
+const format = buildFormatter({ uses24HourClock: false });
 
 const FRAMES = [
   { time: NOW - 10 * MINUTE_MS, isNowcast: false },

@@ -22,7 +22,7 @@ function useTripForecast(): PlannedForecast {
 
 /** The route and forecast of Planner or of the active trip. */
 export function useSubjectForecast(subject: AlertSubject): PlannedForecast {
-  const planned = usePlannedForecast();
+  const planned = usePlannedForecast(subject === 'plan');
   const trip = useTripForecast();
   return subject === 'trip' ? trip : planned;
 }

@@ -247,11 +247,11 @@ describe('radar history', () => {
   });
 
   it('is 12 hours with Pro, from the source that holds them', async () => {
-    const { watchRadar, getView, primary, stores } = await setUpRadar();
+    const { watchRadar, getView, primary, services } = await setUpRadar();
     primary.setHistoryLength(3 * HOUR_MS);
     await watchRadar();
 
-    await stores.settings.getState().updateSettings({ isPro: true });
+    services.billing.emitEntitlement(true);
     await flushPromises();
 
     expect(getView().source.id).toBe('backup');

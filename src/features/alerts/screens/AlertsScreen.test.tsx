@@ -1,12 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createFakeServices } from '../../../../dev/fakes/createFakeServices';
-import { buildAlert, buildRoute, NOW } from '../../../../test/builders';
 import {
-  flushPromises,
-  pressControl,
-  renderApp,
-} from '../../../../test/renderApp';
-import { HOUR_MS, MINUTE_MS } from '../../../domain/time/units';
+  openPlannerWithAlerts,
+  replaceAlerts,
+} from '../../../../test/alerts/openWithAlerts';
+import { buildAlert, NOW } from '../../../../test/builders';
+import { flushPromises, pressControl } from '../../../../test/renderApp';
+import { HOUR_MS } from '../../../domain/time/units';
 
 const WATCH = buildAlert({
   id: 'watch',
@@ -21,19 +21,9 @@ beforeEach(() => {
   services = createFakeServices();
 });
 
-/** The route is 100 km long and takes from 08:00 to 09:00. */
 async function openAlerts(alerts = []) {
-  services.alertFeed.setAlerts(alerts);
-  const { stores, navigation } = await renderApp({ services });
-  act(() => {
-    stores.planner.getState().openUnsavedRoute(buildRoute([0, 100]), null);
-    navigation.navigate('Alerts', { subject: 'plan' });
-  });
-  await flushPromises();
-}
-
-async function refreshAlerts() {
-  act(() => services.clock.advanceTime(5 * MINUTE_MS, 5 * MINUTE_MS));
+  const { navigation } = await openPlannerWithAlerts(alerts, services);
+  act(() => navigation.navigate('Alerts', { subject: 'plan' }));
   await flushPromises();
 }
 
@@ -48,6 +38,16 @@ describe('Alerts list', () => {
     expect(screen.getByText('Today 07:00 to 18:00')).toBeOnTheScreen();
     expect(
       screen.getByText('You are inside it 08:24 to 08:54'),
+    ).toBeOnTheScreen();
+  });
+
+  it('names a shared AM once on a 12-hour clock', async () => {
+    services.locale.setPreferences({ uses24HourClock: false });
+
+    await openAlerts([buildAlert({ startKm: 41, endKm: 91 })]);
+
+    expect(
+      screen.getByText('You are inside it 8:24 to 8:54 AM'),
     ).toBeOnTheScreen();
   });
 
@@ -161,8 +161,7 @@ describe('Alert map', () => {
     await openAlerts([buildAlert()]);
     await pressControl('Show on map');
 
-    services.alertFeed.setAlerts([]);
-    await refreshAlerts();
+    await replaceAlerts(services, []);
 
     expect(
       screen.getByText('This alert is no longer on your route'),

@@ -12,7 +12,7 @@ import { colors, radii, sizes } from '../../../shared/theme';
 import { nowcastColors } from '../../../shared/theme/radar';
 import { describeFrameAge } from '../frameTexts';
 
-const TICK = { width: 2.5, height: 12 };
+const TICK = { width: 3, height: 12 };
 const HOUR_TICK_HEIGHT = 20;
 const THUMB = { width: 6, height: 32 };
 const UPCOMING_OPACITY = 0.45;

@@ -42,7 +42,7 @@ async function advanceClock(minutes) {
 
 function openRadarAsPro() {
   services.billing.setEntitlement(true);
-  return openRadar({ services, settings: { isPro: true } });
+  return openRadar({ services });
 }
 
 describe('Radar frames', () => {
