@@ -13,7 +13,7 @@ test('blocking the first radar source switches the frames and the chip to the se
   await page.evaluate(() => {
     const { radarSources, clock } = window.preview.services;
     radarSources[0].setFailure('network');
-    clock.advanceTime(10 * 60_000, 60_000);
+    clock.advanceTime(10 * 60_000, Infinity);
   });
 
   await expect(page.getByText('Source Backup')).toBeVisible();
