@@ -16,11 +16,14 @@ import {
   type ForecastCache,
   writeEntries,
 } from './forecastCache';
-import { type Batch, selectBatch } from './selectBatch';
+import { type Batch, listUnmetNeeds, selectBatch } from './selectBatch';
 
 /** In the order in which the queue serves them. */
 const PRIORITIES = ['trip', 'screen', 'card'] as const;
-const POLL_INTERVAL_MS = 5 * SECOND_MS;
+/** How often the queue runs while a need waits for a retry or for the rate limit. */
+const BUSY_POLL_INTERVAL_MS = 5 * SECOND_MS;
+/** How often the queue looks for records that have aged. */
+const IDLE_POLL_INTERVAL_MS = 30 * SECOND_MS;
 
 export interface ForecastDemand {
   priority: (typeof PRIORITIES)[number];
@@ -61,6 +64,7 @@ export function createForecastStore({
   const rateLimiter = createRateLimiter();
   let isFetching = false;
   let polledAt = 0;
+  let pollIntervalMs = BUSY_POLL_INTERVAL_MS;
 
   function listAllNeeds(): ForecastNeed[] {
     return PRIORITIES.flatMap(priority =>
@@ -114,7 +118,10 @@ export function createForecastStore({
     ) {
       return;
     }
-    const batch = selectBatch(listAllNeeds(), cache, now);
+    const unmetNeeds = listUnmetNeeds(listAllNeeds(), cache, now);
+    pollIntervalMs =
+      unmetNeeds.length > 0 ? BUSY_POLL_INTERVAL_MS : IDLE_POLL_INTERVAL_MS;
+    const batch = selectBatch(unmetNeeds, cache, now);
     if (batch.size === 0 || !rateLimiter.tryAcquire(batch.size, now)) {
       return;
     }
@@ -142,7 +149,7 @@ export function createForecastStore({
   }));
 
   clock.subscribeToTicks(now => {
-    if (Math.abs(now - polledAt) >= POLL_INTERVAL_MS) {
+    if (Math.abs(now - polledAt) >= pollIntervalMs) {
       processQueue();
     }
   });

@@ -27,7 +27,22 @@ function createRequest(
   };
 }
 
-/** Requests the first of `needs` that are unmet and are not waiting for a retry. */
+export function listUnmetNeeds(
+  needs: ForecastNeed[],
+  cache: ForecastCache,
+  now: EpochMs,
+): ForecastNeed[] {
+  return needs.filter(
+    need =>
+      !isNeedMet(
+        cache.get(getCoordinateKey(need.point)) ?? EMPTY_ENTRY,
+        need,
+        now,
+      ),
+  );
+}
+
+/** Requests the first of `needs` that are not waiting for a retry. */
 export function selectBatch(
   needs: ForecastNeed[],
   cache: ForecastCache,
@@ -38,7 +53,7 @@ export function selectBatch(
     const key = getCoordinateKey(need.point);
     const entry = cache.get(key) ?? EMPTY_ENTRY;
     const hasRoom = batch.size < MAX_BATCH_SIZE || batch.has(key);
-    if (hasRoom && entry.retryAt <= now && !isNeedMet(entry, need, now)) {
+    if (hasRoom && entry.retryAt <= now) {
       batch.set(key, createRequest(need, batch.get(key)));
     }
   }
