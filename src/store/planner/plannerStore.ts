@@ -157,6 +157,7 @@ export function createPlannerStore(
       openSavedRoute,
       savePlan,
       startNewPlan: () => replacePlan({}),
+      restorePlan: replacePlan,
       selectRoute: route => set(getReadyPlan(route)),
       openUnsavedRoute: (route, departure) =>
         replacePlan({ ...getReadyPlan(route), departure }),

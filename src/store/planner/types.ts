@@ -62,6 +62,8 @@ export interface PlanActions {
   selectRoute(route: SampledRoute): void;
   /** Starts a new, unsaved plan from a route that needs no routing. */
   openUnsavedRoute(route: SampledRoute, departure: EpochMs | null): void;
+  /** Puts back a plan that was read earlier. */
+  restorePlan(plan: Plan): void;
   setTripDays(tripDays: TripDay[]): void;
   /** Creates or updates the saved route. Resolves with false after a failed write. */
   savePlan(name: string): Promise<boolean>;
