@@ -5,6 +5,7 @@ import {
   type NavigationContainerRefWithCurrent,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { Linking } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { AlertMapScreen } from '../features/alerts/screens/AlertMapScreen';
 import { AlertsScreen } from '../features/alerts/screens/AlertsScreen';
@@ -40,6 +41,8 @@ const NAVIGATION_THEME = {
 
 const LINKING: LinkingOptions<RootStackParams> = {
   prefixes: [LINK_PREFIX],
+  // The default gives up after 150 ms, which a cold start can exceed.
+  getInitialURL: () => Linking.getInitialURL(),
   config: {
     initialRouteName: 'Routes',
     screens: { Planner: 'route/:routeId?', Trip: 'trip' },
