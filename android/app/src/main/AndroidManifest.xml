@@ -11,9 +11,12 @@
     <uses-permission android:name="android.permission.WAKE_LOCK" />
 
     <!-- Libraries declare these for features that the app does not use. -->
+    <uses-permission android:name="android.permission.ACCESS_NOTIFICATION_POLICY" tools:node="remove" />
     <uses-permission android:name="android.permission.ACCESS_WIFI_STATE" tools:node="remove" />
+    <uses-permission android:name="android.permission.FOREGROUND_SERVICE_DATA_SYNC" tools:node="remove" />
     <uses-permission android:name="android.permission.RECORD_AUDIO" tools:node="remove" />
     <uses-permission android:name="android.permission.SCHEDULE_EXACT_ALARM" tools:node="remove" />
+    <uses-permission android:name="android.permission.USE_FULL_SCREEN_INTENT" tools:node="remove" />
     <uses-permission android:name="com.google.android.gms.permission.CAR_FUEL" tools:node="remove" />
     <uses-permission android:name="com.google.android.gms.permission.CAR_MILEAGE" tools:node="remove" />
     <uses-permission android:name="com.google.android.gms.permission.CAR_SPEED" tools:node="remove" />
@@ -65,6 +68,18 @@
             android:exported="false"
             android:foregroundServiceType="location"
             tools:replace="android:foregroundServiceType" />
+
+        <!-- The library also declares the instrument cluster and geo: requests, which the app does not implement. -->
+        <service
+            android:name="com.margelo.nitro.swe.iternio.reactnativeautoplay.AndroidAutoService"
+            android:exported="true"
+            android:foregroundServiceType="location"
+            tools:node="replace">
+            <intent-filter>
+                <action android:name="androidx.car.app.CarAppService" />
+                <category android:name="androidx.car.app.category.NAVIGATION" />
+            </intent-filter>
+        </service>
 
         <receiver
             android:name=".widget.RouteWidget"
