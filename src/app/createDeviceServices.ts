@@ -1,3 +1,4 @@
+import { HybridAutoPlay } from '@iternio/react-native-auto-play';
 import { createTranslator } from '../i18n/createTranslator';
 import { createStoreBilling } from '../services/billing/adapters/createStoreBilling';
 import NativeStoreBilling from '../services/billing/adapters/NativeStoreBilling';
@@ -42,7 +43,9 @@ export function createDeviceServices(): DeviceServices {
     locale: createDeviceLocale(),
     location: createNativeLocationSource(NativeTripLocation),
     network: createNetInfoMonitor(),
-    pushChannel: createNotifeeChannel(lifecycle, t),
+    pushChannel: createNotifeeChannel(lifecycle, t, () =>
+      HybridAutoPlay.isConnected(),
+    ),
     storage: createDeviceStorage(),
     surfacePublisher: NativeTripSurfaces
       ? createIosPublisher(NativeTripSurfaces)

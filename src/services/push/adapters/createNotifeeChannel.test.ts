@@ -16,6 +16,8 @@ jest.mock('@notifee/react-native', () => ({
     createTriggerNotification: jest.fn(),
     displayNotification: jest.fn(),
     getInitialNotification: jest.fn(async () => null),
+    getNotificationSettings: jest.fn(async () => ({ authorizationStatus: 1 })),
+    isChannelBlocked: jest.fn(async () => false),
     onBackgroundEvent: jest.fn(),
     onForegroundEvent: jest.fn(),
     registerForegroundService: jest.fn(),
@@ -27,7 +29,7 @@ jest.mock('@notifee/react-native', () => ({
 const status = { tripId: 'trip-1', title: 'Ice in 9 mi', body: 'Caution' };
 const warning = { ...status, id: 'ice', delivery: 'vibrating' };
 
-function createChannel(platform, isForeground = true) {
+function createChannel(platform, isForeground = true, isCarConnected = false) {
   jest.replaceProperty(Platform, 'OS', platform);
   let setForeground;
   const lifecycle = {
@@ -36,7 +38,11 @@ function createChannel(platform, isForeground = true) {
       listener(isForeground);
     },
   };
-  const channel = createNotifeeChannel(lifecycle, createTranslator());
+  const channel = createNotifeeChannel(
+    lifecycle,
+    createTranslator(),
+    () => isCarConnected,
+  );
   return { ...channel, setForeground };
 }
 
@@ -103,6 +109,50 @@ describe('a warning', () => {
       timestamp: 5000,
       alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
     });
+  });
+});
+
+describe('scheduling from the background', () => {
+  test('is skipped after a headless start on Android', async () => {
+    await createChannel('android', false).scheduleNotification(warning, 5000);
+
+    expect(notifee.createTriggerNotification).not.toHaveBeenCalled();
+  });
+
+  test('succeeds while the foreground service runs', async () => {
+    const channel = createChannel('android');
+    await channel.showTripStatus(status);
+    channel.setForeground(false);
+
+    await channel.scheduleNotification(warning, 5000);
+
+    expect(notifee.createTriggerNotification).toHaveBeenCalledTimes(1);
+  });
+
+  test('succeeds while Android Auto is connected', async () => {
+    const channel = createChannel('android', false, true);
+
+    await channel.scheduleNotification(warning, 5000);
+
+    expect(notifee.createTriggerNotification).toHaveBeenCalledTimes(1);
+  });
+
+  test('succeeds on iOS', async () => {
+    await createChannel('ios', false).scheduleNotification(warning, 5000);
+
+    expect(notifee.createTriggerNotification).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('hasPermission', () => {
+  test('is true when the app is authorized', async () => {
+    expect(await createChannel('android').hasPermission()).toBe(true);
+  });
+
+  test('is false when a warning channel is blocked', async () => {
+    notifee.isChannelBlocked.mockResolvedValueOnce(true);
+
+    expect(await createChannel('android').hasPermission()).toBe(false);
   });
 });
 

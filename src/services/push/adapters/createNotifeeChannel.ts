@@ -15,15 +15,26 @@ import {
   buildStatusPayload,
   buildTripCategory,
   buildWarningPayload,
+  WARNING_CHANNEL_IDS,
 } from './notifeePayloads';
 
-function isAuthorized({ authorizationStatus }: NotificationSettings): boolean {
-  return authorizationStatus >= AuthorizationStatus.AUTHORIZED;
+/** Android lets the user block a channel while the app's permission stays granted. */
+async function allowsWarnings({
+  authorizationStatus,
+}: NotificationSettings): Promise<boolean> {
+  const blockedFlags = await Promise.all(
+    WARNING_CHANNEL_IDS.map(id => notifee.isChannelBlocked(id)),
+  );
+  return (
+    authorizationStatus >= AuthorizationStatus.AUTHORIZED &&
+    !blockedFlags.includes(true)
+  );
 }
 
 export function createNotifeeChannel(
   lifecycle: AppLifecycle,
   t: TFunction,
+  isCarConnected: () => boolean,
 ): PushChannel {
   const registration =
     Platform.OS === 'android'
@@ -54,6 +65,20 @@ export function createNotifeeChannel(
     }
   }
 
+  /**
+   * Android delivers a scheduled notification with a headless start, which
+   * resumes the trip without location. Scheduling from that state would repeat
+   * "Hazard alerts stopped" indefinitely.
+   */
+  function canSchedule(): boolean {
+    return (
+      Platform.OS !== 'android' ||
+      isForeground ||
+      isServiceRunning ||
+      isCarConnected()
+    );
+  }
+
   // JavaScript timers run in the background until this task's promise resolves.
   notifee.registerForegroundService(
     () =>
@@ -73,10 +98,10 @@ export function createNotifeeChannel(
 
   return {
     hasPermission: async () =>
-      isAuthorized(await notifee.getNotificationSettings()),
+      allowsWarnings(await notifee.getNotificationSettings()),
 
     requestPermission: async () =>
-      isAuthorized(await notifee.requestPermission()),
+      allowsWarnings(await notifee.requestPermission()),
 
     showNotification: notification =>
       runSerially(() =>
@@ -84,17 +109,19 @@ export function createNotifeeChannel(
       ),
 
     scheduleNotification: (notification, time) =>
-      runSerially(() =>
-        notifee.createTriggerNotification(
-          buildWarningPayload(notification, t),
-          {
-            type: TriggerType.TIMESTAMP,
-            timestamp: time,
-            // An inexact alarm fires in Doze mode and needs no permission.
-            alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
-          },
-        ),
-      ),
+      runSerially(async () => {
+        if (canSchedule()) {
+          await notifee.createTriggerNotification(
+            buildWarningPayload(notification, t),
+            {
+              type: TriggerType.TIMESTAMP,
+              timestamp: time,
+              // An inexact alarm fires in Doze mode and needs no permission.
+              alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
+            },
+          );
+        }
+      }),
 
     cancelAllNotifications() {
       tripStatus = null;

@@ -16,6 +16,10 @@ import { colors } from '../../../shared/theme';
 import type { TripNotification, TripStatus } from '../PushChannel';
 
 export const END_TRIP_ACTION_ID = 'endTrip';
+export const WARNING_CHANNEL_IDS: TripNotification['delivery'][] = [
+  'vibrating',
+  'audible',
+];
 
 const TRIP_CATEGORY_ID = 'trip';
 const TRIP_STATUS_ID = 'tripStatus';
