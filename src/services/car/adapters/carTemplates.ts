@@ -6,6 +6,7 @@ import type {
 } from '@iternio/react-native-auto-play';
 import { round } from 'es-toolkit';
 import { Platform } from 'react-native';
+import { KM_PER_MILE } from '../../../domain/geo/measure';
 import { getPlaceName } from '../../../domain/route/itinerary';
 import type { Place } from '../../../domain/route/types';
 import { MINUTE_S } from '../../../domain/time/units';
@@ -17,9 +18,6 @@ import {
 import type { CarContent } from '../CarDisplay';
 
 type CarTrip = NonNullable<CarContent['trip']>;
-
-const METERS_PER_KILOMETER = 1000;
-const METERS_PER_MILE = 1609.344;
 
 export function buildRadarImage(isRadarOn: boolean): AutoImage {
   return {
@@ -59,8 +57,8 @@ function buildTripPoint(
   { remainingM, remainingS, timeZone }: CarTrip,
   usesMiles: boolean,
 ): TripPoint {
-  const distance =
-    remainingM / (usesMiles ? METERS_PER_MILE : METERS_PER_KILOMETER);
+  const remainingKm = remainingM / 1000;
+  const distance = usesMiles ? remainingKm / KM_PER_MILE : remainingKm;
   return {
     latitude: place.lat,
     longitude: place.lon,

@@ -6,7 +6,7 @@ import {
   type TextButton,
   type TripPoint,
 } from '@iternio/react-native-auto-play';
-import { noop } from 'es-toolkit';
+import { Mutex, noop } from 'es-toolkit';
 import { colors } from '../../../shared/theme';
 import type { CarContent, CarHandlers } from '../CarDisplay';
 import { CarMapRoot } from './CarMapRoot';
@@ -75,6 +75,7 @@ function buildHeaderActions(
 export function connectHeadUnit(handlers: CarHandlers): CarScreen {
   let content: CarContent | null = null;
   let isTemplateShown = false;
+  const mutex = new Mutex();
   /** The trip that has the car's navigation session. */
   let navigatingTripId: string | null = null;
   /** The trip that lost the session to another navigation app. */
@@ -130,19 +131,31 @@ export function connectHeadUnit(handlers: CarHandlers): CarScreen {
     showCard({ tripId, card: buildHazardCard(current) });
   }
 
-  function updateTemplate() {
-    if (content === null || !isTemplateShown) {
-      return;
-    }
-    const { trip, headline, detailText, labels, isRadarOn } = content;
-    updateNavigation(content);
-    showRadarButton(isRadarOn);
-    showHeader({
+  async function applyContent(current: CarContent) {
+    const { trip, headline, detailText, labels, isRadarOn } = current;
+    updateNavigation(current);
+    await showRadarButton(isRadarOn);
+    await showHeader({
       status: navigatingTripId === null ? { headline, detailText } : undefined,
       endTrip: trip
         ? { tripId: trip.tripId, label: labels.endTrip }
         : undefined,
     });
+  }
+
+  /**
+   * On Android each call replaces the whole template from its own thread, so
+   * one of two concurrent calls can be lost.
+   */
+  async function updateTemplate() {
+    await mutex.acquire();
+    try {
+      if (content !== null && isTemplateShown) {
+        await applyContent(content);
+      }
+    } finally {
+      mutex.release();
+    }
   }
 
   template.setRootTemplate().then(() => {

@@ -50,6 +50,10 @@ function emitEvent(scene, eventName) {
   scene.addListener.mock.calls.find(([name]) => name === eventName)[1]();
 }
 
+function flushPromises() {
+  return new Promise(resolve => setImmediate(resolve));
+}
+
 async function connectCar(content, platform = 'android') {
   jest.replaceProperty(Platform, 'OS', platform);
   const handlers = {
@@ -61,7 +65,7 @@ async function connectCar(content, platform = 'android') {
   display.registerHandlers(handlers);
   display.showContent(content);
   emitEvent(HybridAutoPlay, 'didConnect');
-  await Promise.resolve();
+  await flushPromises();
   return { display, handlers, template: MapTemplate.mock.results[0].value };
 }
 
@@ -108,10 +112,23 @@ test('sends no update for progress below the displayed precision', async () => {
     ...tripContent,
     trip: { ...tripContent.trip, remainingM: 160_900, remainingS: 5409 },
   });
+  await flushPromises();
 
   expect(template.updateTravelEstimates).toHaveBeenCalledTimes(1);
   expect(template.updateManeuvers).toHaveBeenCalledTimes(1);
   expect(template.setHeaderActions).toHaveBeenCalledTimes(1);
+});
+
+test('sends no update while the previous one is pending', async () => {
+  const { display, template } = await connectCar(noTripContent);
+  jest.clearAllMocks();
+  template.setMapButtons.mockReturnValueOnce(new Promise(() => {}));
+
+  display.showContent({ ...tripContent, isRadarOn: false });
+  await flushPromises();
+
+  expect(template.setMapButtons).toHaveBeenCalledTimes(1);
+  expect(template.setHeaderActions).not.toHaveBeenCalled();
 });
 
 test('End trip reports the trip id', async () => {
@@ -148,6 +165,7 @@ test('stops the navigation session when the trip ends', async () => {
   template.stopNavigation.mockClear();
 
   display.showContent(noTripContent);
+  await flushPromises();
 
   expect(template.stopNavigation).toHaveBeenCalledTimes(1);
 });
@@ -157,6 +175,7 @@ describe('when another app takes over guidance', () => {
     const { handlers, template } = await connectCar(tripContent);
 
     template.config.onStopNavigation();
+    await flushPromises();
 
     expect(handlers.onEndTrip).not.toHaveBeenCalled();
     expect(getHeaderTitles(template)).toEqual([
@@ -171,6 +190,7 @@ describe('when another app takes over guidance', () => {
     template.config.onStopNavigation();
 
     display.showContent({ ...tripContent, headline: 'Crosswind in 11 mi' });
+    await flushPromises();
 
     expect(template.startNavigation).toHaveBeenCalledTimes(1);
   });
