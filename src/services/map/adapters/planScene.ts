@@ -47,10 +47,10 @@ function planLayers(
   layers: MapLayer[],
   mountedLayers: PlannedLayer[],
   revision: number,
-  ceilingId?: string,
+  topBeforeId?: string,
 ): PlannedLayer[] {
   const plannedLayers: PlannedLayer[] = [];
-  let beforeId = ceilingId;
+  let beforeId = topBeforeId;
   let lastKeptIndex = -1;
   for (const layer of layers.map(adaptLayer).reverse()) {
     const index = mountedLayers.findIndex(
