@@ -47,7 +47,21 @@ test('splits RADAR_INDEX_URLS at commas', () => {
   ]);
 });
 
+test('reads USER_AGENT_CONTACT', () => {
+  const { userAgentContact } = parseConfiguration({
+    ...environment,
+    USER_AGENT_CONTACT: 'support@example.com',
+  });
+
+  expect(userAgentContact).toBe('support@example.com');
+});
+
 test.each([
+  [
+    'USER_AGENT_CONTACT',
+    'é@example.com',
+    'USER_AGENT_CONTACT must be an ASCII',
+  ],
   ['FORECAST_URL', undefined, 'FORECAST_URL is not set'],
   ['OSRM_URL', '', 'VALHALLA_URL or OSRM_URL must be set'],
   ['BASEMAP_URL', 'tiles.example', 'BASEMAP_URL must be an http'],

@@ -10,6 +10,8 @@ export interface Configuration {
   valhallaUrl?: string;
   osrmUrl?: string;
   geocoderUrl: string;
+  /** An email address or URL at which a provider can reach the app's publisher. */
+  userAgentContact?: string;
 }
 
 // `z.url()` relies on the URL constructor, which validates nothing in React Native.
@@ -29,6 +31,14 @@ const urlListSchema = z
   .transform(list => list.split(/\s*,\s*/).filter(url => url !== ''))
   .pipe(z.array(urlSchema));
 
+// An HTTP header accepts only ASCII, and a parenthesis would end its comment.
+const contactSchema = z
+  .string()
+  .regex(
+    /^[\w.+@:/-]+$/,
+    'must be an ASCII email address or URL without a query',
+  );
+
 const environmentSchema = z
   .object({
     FORECAST_URL: baseUrlSchema,
@@ -38,6 +48,7 @@ const environmentSchema = z
     VALHALLA_URL: baseUrlSchema.optional(),
     OSRM_URL: baseUrlSchema.optional(),
     GEOCODER_URL: baseUrlSchema,
+    USER_AGENT_CONTACT: contactSchema.optional(),
   })
   .refine(({ VALHALLA_URL, OSRM_URL }) => VALHALLA_URL ?? OSRM_URL, {
     path: ['VALHALLA_URL'],
@@ -73,5 +84,6 @@ export function parseConfiguration(
     valhallaUrl: variables.VALHALLA_URL,
     osrmUrl: variables.OSRM_URL,
     geocoderUrl: variables.GEOCODER_URL,
+    userAgentContact: variables.USER_AGENT_CONTACT,
   };
 }
