@@ -69,11 +69,15 @@
             android:foregroundServiceType="location"
             tools:replace="android:foregroundServiceType" />
 
-        <!-- The library also declares the instrument cluster and geo: requests, which the app does not implement. -->
+        <!--
+            The library also declares the instrument cluster and geo: requests, which the app does not
+            implement. Lint cannot resolve the superclass, which is not on this module's compile classpath.
+        -->
         <service
             android:name="com.margelo.nitro.swe.iternio.reactnativeautoplay.AndroidAutoService"
             android:exported="true"
             android:foregroundServiceType="location"
+            tools:ignore="Instantiatable"
             tools:node="replace">
             <intent-filter>
                 <action android:name="androidx.car.app.CarAppService" />
