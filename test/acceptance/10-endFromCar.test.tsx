@@ -7,6 +7,7 @@ test('End from car: the phone, live activity and watch show the trip as ended', 
   const { carDisplay, surfacePublisher } = app.services;
   act(() => carDisplay.setConnected(true));
   await startSurfaceTrip(app);
+  act(() => app.navigation.navigate('Trip'));
   expect(screen.getByRole('button', { name: 'End trip' })).toBeOnTheScreen();
 
   act(() => {

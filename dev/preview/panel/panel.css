@@ -8,6 +8,7 @@
 
 .panel {
   display: grid;
+  grid-template-columns: minmax(0, 1fr);
   width: 100%;
   gap: 12px;
   font-size: 14px;
@@ -20,6 +21,7 @@
 
 .panel section {
   display: grid;
+  grid-template-columns: minmax(0, 1fr);
   gap: 10px;
   padding: 14px 16px;
   border: 1px solid #2a2a4a;

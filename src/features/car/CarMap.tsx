@@ -15,7 +15,7 @@ import { useNow } from '../../shared/hooks/useNow';
 import { buildMapScene, mergeScenes } from '../../shared/map/buildMapScene';
 import { buildLatestRadarScene } from '../../shared/map/radarScene';
 import { selectLabelledBubbles } from '../../shared/map/selectLabelledBubbles';
-import { colors, spacing } from '../../shared/theme';
+import { colors, radii, spacing } from '../../shared/theme';
 import { useAppStore, useServices } from '../../store/StoresProvider';
 import {
   createCarCamera,
@@ -128,11 +128,12 @@ export function CarMap({ car, width, height }: CarMapViewProps) {
 const styles = StyleSheet.create({
   credits: {
     position: 'absolute',
-    right: spacing.md,
-    bottom: spacing.xs,
-    left: spacing.md,
-    textAlign: 'right',
-    textShadowColor: colors.panel,
-    textShadowRadius: spacing.xs,
+    right: 0,
+    bottom: 0,
+    maxWidth: '100%',
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xxs,
+    borderTopLeftRadius: radii.sm,
+    backgroundColor: colors.scrim,
   },
 });

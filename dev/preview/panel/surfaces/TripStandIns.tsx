@@ -51,7 +51,7 @@ export function TripStandIns({ snapshot, now, onEndTrip }: TripStandInsProps) {
       </StandIn>
       <StandIn name="Watch" className="watch">
         {trip && (
-          <p>
+          <div>
             <HazardIcon {...trip} />
             <b>{countdown ? trip.title : trip.headline}</b>
             <strong style={{ color: levelColors[trip.level].text }}>
@@ -62,7 +62,7 @@ export function TripStandIns({ snapshot, now, onEndTrip }: TripStandInsProps) {
                 ? joinDetails(trip.distanceText, trip.temperatureText)
                 : trip.detailText}
             </small>
-          </p>
+          </div>
         )}
         {message}
         {notice}

@@ -1,7 +1,3 @@
-.surfaces > * {
-  min-width: 0;
-}
-
 .stand-ins {
   display: flex;
   flex-wrap: wrap;
@@ -120,15 +116,12 @@
   line-height: 1.15;
 }
 
-.car {
-  overflow-x: auto;
-}
-
 .car .stand-in-screen {
   position: relative;
   width: max-content;
   padding: 0;
   overflow: hidden;
+  zoom: 0.53;
 }
 
 .car-card {
@@ -149,7 +142,7 @@
 }
 
 /* A second column where the page has room for the whole car display. */
-@media (min-width: 1400px) {
+@media (min-width: 1360px) {
   #panel:has(.surfaces) {
     width: 902px;
   }
@@ -167,5 +160,9 @@
 
   .surfaces {
     grid-area: 1 / 2 / -1;
+  }
+
+  .car .stand-in-screen {
+    zoom: 1;
   }
 }
