@@ -4,14 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { findPointAtDistance } from '../../domain/route/schedule';
-import { MINUTE_MS } from '../../domain/time/units';
 import type { ActiveTrip } from '../../domain/trip/types';
 import type { CarMapProps } from '../../services/car/CarDisplay';
 import type { MapMarker, MapViewport } from '../../services/map/MapRenderer';
 import { AppText } from '../../shared/components/AppText';
 import { joinDetails } from '../../shared/format/createFormatter';
 import { useFormatter } from '../../shared/hooks/useFormatter';
-import { useNow } from '../../shared/hooks/useNow';
+import { useRecentPosition } from '../../shared/hooks/useRecentPosition';
 import { buildMapScene, mergeScenes } from '../../shared/map/buildMapScene';
 import { buildLatestRadarScene } from '../../shared/map/radarScene';
 import { selectLabelledBubbles } from '../../shared/map/selectLabelledBubbles';
@@ -26,7 +25,6 @@ import { buildPositionScene, buildTemperatureScene } from './carScenes';
 import type { CarStore } from './carStore';
 
 const NO_MARKERS: MapMarker[] = [];
-const MAX_POSITION_AGE_MS = 10 * MINUTE_MS;
 /** In points. A nearer bubble's badge would lie under the position marker. */
 const MIN_BADGE_DISTANCE = 36;
 
@@ -45,7 +43,6 @@ function getIndexAhead(trip: ActiveTrip | null, marginM: number): number {
 export function CarMap({ car, width, height }: CarMapViewProps) {
   const { MapRenderer } = useServices();
   const format = useFormatter();
-  const now = useNow();
   const [viewport, setViewport] = useState<MapViewport | null>(null);
   const metersPerPoint = getMetersPerPoint({ width, height });
 
@@ -54,10 +51,7 @@ export function CarMap({ car, width, height }: CarMapViewProps) {
     isRadarOn ? state.views.car : null,
   );
   const lastPosition = useAppStore('location', state => state.position);
-  const position =
-    lastPosition && now - lastPosition.time <= MAX_POSITION_AGE_MS
-      ? lastPosition
-      : null;
+  const position = useRecentPosition();
   const { route, forecast, indexAhead } = useAppStore(
     'trip',
     useShallow(({ activeTrip }) => ({

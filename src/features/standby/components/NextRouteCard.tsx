@@ -41,7 +41,8 @@ export function NextRouteCard({ route, palette }: NextRouteCardProps) {
 
   const { forecast, isOutOfDate, isReading } = saved;
   const card = describeRouteCard(format, route, { ...saved, isOnline, now });
-  const { level, levelText, departureText, noticeText } = card;
+  const { level, levelText, departureText } = card;
+  const noticeText = joinDetails(...card.notices);
   const hazard = forecast?.summary.worstHazard;
   const headline =
     forecast && !isOutOfDate
