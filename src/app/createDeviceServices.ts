@@ -1,8 +1,10 @@
-import { HybridAutoPlay } from '@iternio/react-native-auto-play';
 import { createTranslator } from '../i18n/createTranslator';
 import { createStoreBilling } from '../services/billing/adapters/createStoreBilling';
 import NativeStoreBilling from '../services/billing/adapters/NativeStoreBilling';
-import { createAutoPlayDisplay } from '../services/car/adapters/createAutoPlayDisplay';
+import {
+  createAutoPlayDisplay,
+  isCarConnected,
+} from '../services/car/adapters/createAutoPlayDisplay';
 import { createSystemClock } from '../services/clock/adapters/createSystemClock';
 import { createLinkingApps } from '../services/externalApps/adapters/createLinkingApps';
 import { createDeviceHaptics } from '../services/haptics/adapters/createDeviceHaptics';
@@ -43,9 +45,7 @@ export function createDeviceServices(): DeviceServices {
     locale: createDeviceLocale(),
     location: createNativeLocationSource(NativeTripLocation),
     network: createNetInfoMonitor(),
-    pushChannel: createNotifeeChannel(lifecycle, t, () =>
-      HybridAutoPlay.isConnected(),
-    ),
+    pushChannel: createNotifeeChannel(lifecycle, t, isCarConnected),
     storage: createDeviceStorage(),
     surfacePublisher: NativeTripSurfaces
       ? createIosPublisher(NativeTripSurfaces)

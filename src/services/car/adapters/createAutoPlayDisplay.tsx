@@ -12,6 +12,10 @@ import { connectHeadUnit, type CarScreen } from './connectHeadUnit';
 
 type CarScene = Pick<typeof HybridAutoPlay, 'addListener'>;
 
+export function isCarConnected(): boolean {
+  return HybridAutoPlay.isConnected();
+}
+
 export function createAutoPlayDisplay(): CarDisplay {
   /** The head unit and the CarPlay dashboard connect independently. */
   const screens = new Map<CarScene, CarScreen>();
