@@ -1,3 +1,5 @@
+import { compact } from 'es-toolkit';
+import type { TFunction } from 'i18next';
 import { findLatestFrame } from '../../domain/radar/frames';
 import type { EpochMs } from '../../domain/time/units';
 import type { RadarView } from '../../store/radar/radarStore';
@@ -18,4 +20,11 @@ export function describeRadar(
         t(`radar.status.${status}`),
         time && t('radar.lastFrameAt', { time }),
       );
+}
+
+/** For `MapCredits` on a map that shows radar together with a route's forecast. */
+export function formatRadarCredit(t: TFunction, { source }: RadarView): string {
+  return compact([source?.credit.text, t('common.credits.forecast')]).join(
+    '\n',
+  );
 }

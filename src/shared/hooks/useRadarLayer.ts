@@ -1,8 +1,10 @@
 import { useEffect, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
 import type { LatLng } from '../../domain/geo/types';
 import type { MapScene } from '../../services/map/MapRenderer';
 import type { RadarView } from '../../store/radar/radarStore';
 import { useAppStore } from '../../store/StoresProvider';
+import { formatRadarCredit } from '../format/radarTexts';
 import { buildLatestRadarScene } from '../map/radarScene';
 import { useIsScreenActive } from './useIsScreenActive';
 
@@ -29,20 +31,21 @@ interface RadarLayer {
   scene: MapScene | null;
   /** For `RadarChip`. */
   view: RadarView | null;
-  /** The attribution that the source requires beside the map. */
+  /** For the `weatherCredit` of `MapCredits`. */
   credit: string | undefined;
 }
 
 /** The latest observed radar frame, as a layer of another screen's map. */
 export function useRadarLayer({ isOn, center }: RadarLayerOptions): RadarLayer {
+  const { t } = useTranslation();
   const phoneView = useRadarView(isOn ? center : null);
   const view = isOn ? phoneView : null;
   return useMemo(
     () => ({
       scene: view && buildLatestRadarScene(view),
       view,
-      credit: view?.source?.credit.text,
+      credit: view ? formatRadarCredit(t, view) : undefined,
     }),
-    [view],
+    [view, t],
   );
 }

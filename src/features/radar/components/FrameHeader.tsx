@@ -13,6 +13,7 @@ const NEUTRAL_COLORS = { solid: colors.textSecondary, tint: colors.fill };
 
 const TAGS = {
   observed: { icon: 'radar', ...NEUTRAL_COLORS },
+  estimated: { icon: 'satellite-variant', ...NEUTRAL_COLORS },
   forecast: { icon: 'chart-timeline-variant', ...nowcastColors },
   noNowcast: { icon: 'information-outline', ...NEUTRAL_COLORS },
   lastFrame: { icon: 'history', ...NEUTRAL_COLORS },

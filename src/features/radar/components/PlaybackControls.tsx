@@ -18,24 +18,24 @@ import { FrameScrubber } from './FrameScrubber';
 interface PlaybackControlsProps {
   frames: RadarFrame[];
   frame: RadarFrame;
+  isEstimated: boolean;
   playback: RadarPlayback;
 }
 
 export function PlaybackControls({
   frames,
   frame,
+  isEstimated,
   playback: { isPlaying, togglePlayback, selectFrame },
 }: PlaybackControlsProps) {
   const { t } = useTranslation();
   const hasNowcast = frames.some(({ isNowcast }) => isNowcast);
-  const observedTag = hasNowcast ? 'observed' : 'noNowcast';
+  const originTag = isEstimated ? 'estimated' : 'observed';
+  const pastTag = hasNowcast ? originTag : 'noNowcast';
   const action = isPlaying ? 'pause' : 'play';
   return (
     <>
-      <FrameHeader
-        frame={frame}
-        tag={frame.isNowcast ? 'forecast' : observedTag}
-      />
+      <FrameHeader frame={frame} tag={frame.isNowcast ? 'forecast' : pastTag} />
       <View style={styles.row}>
         <Touchable
           label={t(`radar.${action}`)}

@@ -1,4 +1,3 @@
-import { compact } from 'es-toolkit';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,6 +8,7 @@ import { MapCredits } from '../../../shared/components/map/MapCredits';
 import { MapOverlayLayout } from '../../../shared/components/map/MapOverlayLayout';
 import { RouteMap } from '../../../shared/components/map/RouteMap';
 import { RoundButton } from '../../../shared/components/RoundButton';
+import { formatRadarCredit } from '../../../shared/format/radarTexts';
 import { usePosition } from '../../../shared/hooks/usePosition';
 import { useRadarView } from '../../../shared/hooks/useRadarLayer';
 import { useSubjectForecast } from '../../../shared/hooks/useSubjectForecast';
@@ -37,6 +37,7 @@ export function RadarScreen() {
   const [center, setCenter] = useState<LatLng | null>(null);
   const view = useRadarView(center);
   const { status, source } = view;
+  const isEstimated = Boolean(center && source?.isEstimatedAt?.(center));
   const [chosenHistoryMs, setChosenHistoryMs] = useState(PRO_HISTORY_MS);
   const historyMs = Math.min(chosenHistoryMs, view.historyMs);
   const frames = useMemo(
@@ -49,10 +50,9 @@ export function RadarScreen() {
     () => frame && source && buildRadarScene(frames, frame, source.maxZoom),
     [frames, frame, source],
   );
-  const weatherCredit = compact([
-    source?.credit.text,
-    route && t('common.credits.forecast'),
-  ]).join('\n');
+  const weatherCredit = route
+    ? formatRadarCredit(t, view)
+    : source?.credit.text;
 
   return (
     <MapOverlayLayout
@@ -88,9 +88,14 @@ export function RadarScreen() {
             <PlaybackControls
               frames={frames}
               frame={frame}
+              isEstimated={isEstimated}
               playback={playback}
             />
-            <RadarNotices view={view} center={center} historyMs={historyMs} />
+            <RadarNotices
+              frames={view.frames}
+              isEstimated={isEstimated}
+              historyMs={historyMs}
+            />
             <View style={styles.legendRow}>
               <RadarLegend legendColors={source.legendColors} />
               <HistoryChip
