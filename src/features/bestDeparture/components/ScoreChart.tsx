@@ -109,15 +109,16 @@ export function ScoreChart({
           size={iconSizes.sm}
           color={levelColors[displayLevel].text}
         />
-        <AppText variant="captionStrong" style={styles.axisLabel}>
+        <AppText variant="captionStrong" style={styles.selection}>
           {joinDetails(
             format.formatDayAndTime(selected.departure, origin, now),
             displayLevel !== 'unknown' && t(`weather.level.${displayLevel}`),
-            selected.incompleteBubbleCount > 0
-              ? t('weather.incomplete')
-              : t('bestDeparture.scoreLabel', { score: selected.score }),
+            selected.incompleteBubbleCount > 0 && t('weather.incomplete'),
           )}
         </AppText>
+        {selected.incompleteBubbleCount === 0 && (
+          <AppText variant="captionStrong">{selected.score}</AppText>
+        )}
       </View>
     </View>
   );
@@ -132,5 +133,6 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
   },
   axisLabel: { flexShrink: 1 },
+  selection: { flex: 1 },
   readout: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

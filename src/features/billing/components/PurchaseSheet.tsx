@@ -1,10 +1,12 @@
-import {
-  BottomSheetBackdrop,
-  type BottomSheetBackdropProps,
-  BottomSheetView,
-} from '@gorhom/bottom-sheet';
+import { BottomSheetView } from '@gorhom/bottom-sheet';
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  Modal,
+  Pressable,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import {
   GestureHandlerRootView,
   ScrollView,
@@ -16,21 +18,6 @@ import { colors, sizes, spacing } from '../../../shared/theme';
 import { useAppStore } from '../../../store/StoresProvider';
 import { ProBenefits } from './ProBenefits';
 import { PurchaseControls } from './PurchaseControls';
-
-function Backdrop(props: BottomSheetBackdropProps) {
-  return (
-    <BottomSheetBackdrop
-      {...props}
-      accessible={false}
-      accessibilityRole="none"
-      accessibilityLabel=""
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      opacity={1}
-      style={[props.style, styles.backdrop]}
-    />
-  );
-}
 
 /** The `Modal` confines screen readers to the sheet, and handles Android's back button. */
 export function PurchaseSheet() {
@@ -50,12 +37,13 @@ export function PurchaseSheet() {
       onRequestClose={closeSheet}
     >
       <GestureHandlerRootView style={styles.root}>
-        <Sheet
-          enableDynamicSizing
-          enablePanDownToClose
-          backdropComponent={Backdrop}
-          onClose={closeSheet}
-        >
+        <Pressable
+          role="button"
+          aria-label={t('common.close')}
+          onPress={closeSheet}
+          style={styles.backdrop}
+        />
+        <Sheet enableDynamicSizing enablePanDownToClose onClose={closeSheet}>
           <BottomSheetView>
             <View
               style={[
@@ -81,7 +69,7 @@ export function PurchaseSheet() {
 
 const styles = StyleSheet.create({
   root: { flex: 1 },
-  backdrop: { backgroundColor: colors.scrim },
+  backdrop: { flex: 1, backgroundColor: colors.scrim },
   content: {
     alignSelf: 'center',
     gap: spacing.md,
