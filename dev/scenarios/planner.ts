@@ -6,8 +6,12 @@ import type { PreviewContext, Scenario } from '../preview/Scenario';
 import { getTown } from '../sampleData/loadSampleData';
 import { finishOnboarding, planRoute, saveRoute } from './shared/appState';
 
-const EXPAND_SHEET = { press: /: hazards and timeline$/ };
-const OPEN_ORIGIN_DETAIL = [EXPAND_SHEET, { press: /^\d.* · Denver/ }];
+const EXPAND_SHEET = [
+  waitUntilSettled,
+  { press: /: hazards and timeline$/ },
+  waitUntilSettled,
+];
+const OPEN_ORIGIN_DETAIL = [...EXPAND_SHEET, { press: /^\d.* · Denver/ }];
 
 async function openEmptyPlanner(context: PreviewContext) {
   await finishOnboarding(context);
@@ -131,17 +135,22 @@ export const scenarios: Scenario[] = [
   {
     name: 'planner-sheet-expanded',
     setUpApp: openPlannedRoute,
-    steps: [EXPAND_SHEET],
+    steps: EXPAND_SHEET,
+  },
+  {
+    name: 'planner-sheet-lowered',
+    setUpApp: openPlannedRoute,
+    steps: [{ drag: '7 h 25 min', deltaY: 200 }],
   },
   {
     name: 'planner-timeline',
     setUpApp: openPlannedRoute,
-    steps: [EXPAND_SHEET, waitUntilSettled, { scrollTo: /^\d.* · Mile 6\d / }],
+    steps: [...EXPAND_SHEET, { scrollTo: /^\d.* · Mile 6\d / }],
   },
   {
     name: 'planner-bubble',
     setUpApp: openPlannedRoute,
-    steps: [EXPAND_SHEET, { press: /^Crosswind.* · Danger/ }],
+    steps: [...EXPAND_SHEET, { press: /^Crosswind.* · Danger/ }],
   },
   {
     name: 'planner-bubble-incomplete',

@@ -40,7 +40,7 @@ export function Sheet(sheetProps: SheetProps) {
       accessibilityRole={null}
       accessibilityLabel={null}
       enableDynamicSizing={false}
-      topInset={insets.top + spacing.sm}
+      topInset={insets.top + spacing.xs}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
       {...sheetProps}

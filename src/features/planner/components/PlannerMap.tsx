@@ -1,10 +1,11 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { DistanceRange } from '../../../domain/alert/types';
 import type { RouteForecast } from '../../../domain/forecast/routeForecast';
 import type { LatLng } from '../../../domain/geo/types';
 import type { SampledRoute } from '../../../domain/route/types';
+import type { MapPadding } from '../../../services/map/MapRenderer';
 import { MapCredits } from '../../../shared/components/map/MapCredits';
 import { RouteMap } from '../../../shared/components/map/RouteMap';
 import { RadarChip } from '../../../shared/components/RadarChip';
@@ -16,6 +17,27 @@ import { usePlannerCamera } from '../hooks/usePlannerCamera';
 
 /** Room around the route for pills above it, and for names, credits and buttons below it. */
 const ROUTE_MARGIN = { top: 46, side: 44, bottom: 76 };
+/** The vertical margins shrink to this share of the map between the panels. */
+const MAX_MARGIN_RATIO = 0.6;
+
+function getCameraPadding(
+  mapHeight: number,
+  topInset: number,
+  bottomInset: number,
+): MapPadding {
+  const { top, side, bottom } = ROUTE_MARGIN;
+  const visibleHeight = mapHeight - topInset - bottomInset;
+  const scale = Math.min(
+    1,
+    (visibleHeight * MAX_MARGIN_RATIO) / (top + bottom),
+  );
+  return {
+    top: topInset + top * scale,
+    right: side,
+    bottom: bottomInset + bottom * scale,
+    left: side,
+  };
+}
 
 /** The selected bubble, and the stretch of road that the map shows for it. */
 export interface MapSelection extends DistanceRange {
@@ -47,14 +69,10 @@ export function PlannerMap({
   const [isRadarOn, setIsRadarOn] = useState(false);
   const [center, setCenter] = useState<LatLng | null>(null);
   const radar = useRadarLayer({ isOn: isRadarOn, center });
+  const { height } = useWindowDimensions();
   const padding = useMemo(
-    () => ({
-      top: topInset + ROUTE_MARGIN.top,
-      right: ROUTE_MARGIN.side,
-      bottom: bottomInset + ROUTE_MARGIN.bottom,
-      left: ROUTE_MARGIN.side,
-    }),
-    [topInset, bottomInset],
+    () => getCameraPadding(height, topInset, bottomInset),
+    [height, topInset, bottomInset],
   );
   const { camera, holdCamera, recenter } = usePlannerCamera({
     route,

@@ -15,6 +15,7 @@ import { useRouteRefresh } from '../../../shared/hooks/useRouteRefresh';
 import { colors, spacing } from '../../../shared/theme';
 import { useIsCompact } from '../hooks/useIsCompact';
 import { useSavedRoute } from '../hooks/useSavedRoute';
+import { useSheetState } from '../hooks/useSheetState';
 import { BubbleSheet } from './detail/BubbleSheet';
 import { LeaveGuard } from './LeaveGuard';
 import { type MapSelection, PlannerMap } from './PlannerMap';
@@ -24,7 +25,7 @@ import { ForecastSheet } from './sheet/ForecastSheet';
 
 /** The heights of the panels until they are measured. */
 const INITIAL_TOP_HEIGHT = 140;
-const INITIAL_SHEET_HEIGHT = 300;
+const INITIAL_PANEL_HEIGHT = 200;
 const DETAIL_HEIGHT = 424;
 const MAX_DETAIL_HEIGHT_RATIO = 0.56;
 
@@ -60,10 +61,11 @@ export function PlannerView() {
   const { selection, selectBubble, selectHazard, clearSelection } =
     useSelection(route);
   const [query, setQuery] = useState<EndpointQuery | null>(null);
-  const [isExpanded, setIsExpanded] = useState(false);
+  const sheet = useSheetState();
   const [topHeight, setTopHeight] = useState(INITIAL_TOP_HEIGHT);
-  const [panelHeight, setPanelHeight] = useState(INITIAL_SHEET_HEIGHT);
-  const [sheetHeight, setSheetHeight] = useState(INITIAL_SHEET_HEIGHT);
+  const [panelHeight, setPanelHeight] = useState(INITIAL_PANEL_HEIGHT);
+  const sheetHeight =
+    sheet.heights[sheet.position === 'summary' ? 'summary' : 'controls'];
   const detailHeight = Math.min(
     DETAIL_HEIGHT + insets.bottom,
     windowHeight * MAX_DETAIL_HEIGHT_RATIO,
@@ -78,7 +80,9 @@ export function PlannerView() {
     if (selection) {
       return clearSelection;
     }
-    return isExpanded && route ? () => setIsExpanded(false) : null;
+    return sheet.position === 'expanded' && route
+      ? () => sheet.setPosition('controls')
+      : null;
   }
 
   function renderPanel() {
@@ -112,10 +116,7 @@ export function PlannerView() {
         route={route}
         weather={weather}
         forecast={forecast}
-        isExpanded={isExpanded}
-        collapsedHeight={sheetHeight}
-        onExpandedChange={setIsExpanded}
-        onCollapsedHeightChange={setSheetHeight}
+        sheet={sheet}
         onHazardPress={selectHazard}
         onBubblePress={selectBubble}
       />

@@ -7,30 +7,19 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Bubble } from '../../../../domain/forecast/bubbles';
-import type { RouteForecast } from '../../../../domain/forecast/routeForecast';
-import type { RouteWeather } from '../../../../domain/forecast/routeWeather';
 import {
   type Hazard,
   type HazardRow,
   listHazardRows,
 } from '../../../../domain/hazard/hazards';
-import type { SampledRoute } from '../../../../domain/route/types';
 import { AlertStatusRow } from '../../../../shared/components/AlertStatusRow';
 import { AppText } from '../../../../shared/components/AppText';
-import { HazardStrip } from '../../../../shared/components/HazardStrip';
 import { SectionLabel } from '../../../../shared/components/SectionLabel';
-import {
-  Sheet,
-  SHEET_HANDLE_HEIGHT,
-} from '../../../../shared/components/Sheet';
+import { Sheet } from '../../../../shared/components/Sheet';
 import { colors, sizes, spacing } from '../../../../shared/theme';
-import { useIsCompact } from '../../hooks/useIsCompact';
-import { DepartureDial } from '../dial/DepartureDial';
-import { ForecastNotices } from './ForecastNotices';
+import { SHEET_POSITIONS } from '../../hooks/useSheetState';
 import { HazardListRow } from './HazardListRow';
-import { ProActions } from './ProActions';
-import { RouteActions } from './RouteActions';
-import { RouteSummary } from './RouteSummary';
+import { SheetHeader, type SheetHeaderProps } from './SheetHeader';
 import { TimelineRow } from './TimelineRow';
 
 /** The sheet follows only vertical drags, which leaves horizontal ones to the dial. */
@@ -48,38 +37,26 @@ function getRowKey(row: Row, index: number): string {
   return 'hazard' in row ? `hazard-${index}` : `bubble-${row.index}`;
 }
 
-interface ForecastSheetProps {
-  route: SampledRoute;
-  weather: RouteWeather;
-  forecast: RouteForecast;
-  isExpanded: boolean;
-  collapsedHeight: number;
-  onExpandedChange(isExpanded: boolean): void;
-  /** Reports the height that the summary, the dial and the actions need. */
-  onCollapsedHeightChange(height: number): void;
+interface ForecastSheetProps extends SheetHeaderProps {
   onHazardPress(hazard: Hazard): void;
   onBubblePress(index: number): void;
 }
 
 export function ForecastSheet({
-  route,
-  weather,
-  forecast,
-  isExpanded,
-  collapsedHeight,
-  onExpandedChange,
-  onCollapsedHeightChange,
   onHazardPress,
   onBubblePress,
+  ...headerProps
 }: ForecastSheetProps) {
+  const { forecast, sheet } = headerProps;
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const isCompact = useIsCompact();
   const listRef = useRef<BottomSheetFlatListMethods>(null);
+  const { summary: summaryHeight, controls: controlsHeight } = sheet.heights;
   const snapPoints = useMemo(
-    () => [collapsedHeight, '100%'],
-    [collapsedHeight],
+    () => [summaryHeight, controlsHeight, '100%'],
+    [summaryHeight, controlsHeight],
   );
+  const isExpanded = sheet.position === 'expanded';
   const { bubbles, hazards } = forecast;
   const hazardRows = listHazardRows(hazards);
   const rows: Row[] = [...hazardRows, 'timelineHeading', ...bubbles];
@@ -116,38 +93,9 @@ export function ForecastSheet({
     );
   }
 
-  const bottomSpace = Math.max(insets.bottom, spacing.sm);
   const header = (
     <>
-      <View
-        style={{
-          gap: isCompact ? 0 : spacing.xs,
-          marginBottom: isExpanded ? spacing.sm : bottomSpace,
-        }}
-        onLayout={({ nativeEvent: { layout } }) =>
-          onCollapsedHeightChange(
-            SHEET_HANDLE_HEIGHT + Math.round(layout.height) + bottomSpace,
-          )
-        }
-      >
-        <RouteSummary
-          route={route}
-          forecast={forecast}
-          isExpanded={isExpanded}
-          onToggle={() => onExpandedChange(!isExpanded)}
-        />
-        <View style={styles.strip}>
-          <HazardStrip strip={forecast.strip} />
-        </View>
-        <ForecastNotices
-          summary={forecast.summary}
-          ignoresVehicleLimits={route.path.ignoresVehicleLimits}
-        />
-        <DepartureDial origin={route.itinerary.origin} weather={weather} />
-        {!isCompact && <ProActions />}
-        <RouteActions route={route} weather={weather} />
-      </View>
-      {isCompact && <ProActions />}
+      <SheetHeader {...headerProps} />
       {hazardRows.length > 0 && (
         <View style={styles.section}>
           <SectionLabel
@@ -160,11 +108,12 @@ export function ForecastSheet({
 
   return (
     <Sheet
-      index={isExpanded ? 1 : 0}
-      animateOnMount={false}
+      index={SHEET_POSITIONS.indexOf(sheet.position)}
       snapPoints={snapPoints}
       activeOffsetY={VERTICAL_DRAG_OFFSETS}
-      onChange={index => onExpandedChange(index > 0)}
+      onChange={index =>
+        sheet.setPosition(SHEET_POSITIONS[index] ?? 'controls')
+      }
     >
       <BottomSheetFlatList
         ref={listRef}
@@ -192,7 +141,6 @@ export function ForecastSheet({
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.lg },
-  strip: { marginTop: spacing.sm, marginBottom: spacing.xs },
   section: {
     marginTop: spacing.sm,
     paddingTop: spacing.lg,

@@ -1,0 +1,30 @@
+import { useState } from 'react';
+
+/** In the order of the sheet's snap points: the summary alone, with the dial and actions, everything. */
+export const SHEET_POSITIONS = ['summary', 'controls', 'expanded'] as const;
+
+type SheetPosition = (typeof SHEET_POSITIONS)[number];
+type SheetHeights = Record<Exclude<SheetPosition, 'expanded'>, number>;
+
+/** Used until the sheet's content is measured. */
+const INITIAL_HEIGHTS: SheetHeights = { summary: 100, controls: 300 };
+
+export interface SheetState {
+  position: SheetPosition;
+  heights: SheetHeights;
+  setPosition(position: SheetPosition): void;
+  setHeight(position: keyof SheetHeights, height: number): void;
+}
+
+/** Outlives the sheet, so that it returns from a search or a bubble as it was left. */
+export function useSheetState(): SheetState {
+  const [position, setPosition] = useState<SheetPosition>('controls');
+  const [heights, setHeights] = useState(INITIAL_HEIGHTS);
+  return {
+    position,
+    heights,
+    setPosition,
+    setHeight: (measuredPosition, height) =>
+      setHeights(previous => ({ ...previous, [measuredPosition]: height })),
+  };
+}

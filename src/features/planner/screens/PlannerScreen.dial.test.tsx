@@ -1,0 +1,115 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { NOW } from '../../../../test/builders';
+import { dragDial } from '../../../../test/dragDial';
+import { openPlanner } from '../../../../test/openPlanner';
+import { pressControl } from '../../../../test/renderApp';
+import { DAY_MS } from '../../../domain/time/units';
+
+beforeEach(() => jest.useFakeTimers({ doNotFake: ['setImmediate'] }));
+afterEach(() => jest.useRealTimers());
+
+const getDial = () => screen.getByLabelText('Departure time');
+/** Longer than a fling and the commit delay together. */
+const settleDial = () => act(() => jest.advanceTimersByTimeAsync(2000));
+
+async function turnDial(hourCount, options = undefined) {
+  await dragDial(hourCount, options);
+  await settleDial();
+}
+
+test('a drag snaps to 15 minutes', async () => {
+  await openPlanner();
+
+  await turnDial(1.3);
+
+  expect(screen.getByText('Today 09:15')).toBeOnTheScreen();
+});
+
+test('a fling carries on after the release', async () => {
+  await openPlanner();
+
+  await turnDial(1, { velocityX: -720 });
+
+  expect(screen.getByText('Today 14:00')).toBeOnTheScreen();
+});
+
+test('a drag stops at 7 days', async () => {
+  const { getPlan } = await openPlanner();
+
+  await turnDial(200);
+
+  expect(getPlan().departure).toBe(NOW + 7 * DAY_MS);
+});
+
+test('moving the dial forward makes no request', async () => {
+  const { services } = await openPlanner();
+
+  await turnDial(168);
+
+  expect(screen.getByText('No hazards')).toBeOnTheScreen();
+  expect(services.forecastSource.requests).toHaveLength(1);
+  expect(services.router.requests).toHaveLength(1);
+  expect(services.alertFeed.requests).toHaveLength(1);
+});
+
+test('moving the dial back loads the past week', async () => {
+  const { services } = await openPlanner();
+
+  await turnDial(-24);
+
+  expect(services.forecastSource.requests[1][0].range.start).toBe(
+    NOW - 7 * DAY_MS,
+  );
+});
+
+test('a fling plays one haptic tick for each hour that it passes', async () => {
+  const { services } = await openPlanner();
+
+  await turnDial(0.25, { velocityX: -432 });
+
+  expect(services.haptics.playedPatterns).toEqual(['tick', 'tick', 'tick']);
+});
+
+test('with haptics off the dial plays no tick', async () => {
+  const { services } = await openPlanner({ settings: { haptics: false } });
+
+  await turnDial(0.25, { velocityX: -432 });
+
+  expect(services.haptics.playedPatterns).toEqual([]);
+});
+
+test('a screen reader adjusts the dial by 15 minutes', async () => {
+  await openPlanner();
+
+  fireEvent(getDial(), 'accessibilityAction', {
+    nativeEvent: { actionName: 'increment' },
+  });
+
+  expect(getDial()).toHaveAccessibilityValue({ text: 'Today 08:15' });
+});
+
+test('"One day later" keeps the time of day', async () => {
+  await openPlanner();
+
+  await pressControl('One day later');
+
+  expect(screen.getByText('Tomorrow 08:00')).toBeOnTheScreen();
+});
+
+test('"Now" returns to the current time', async () => {
+  const { getPlan } = await openPlanner();
+  await turnDial(5);
+
+  await pressControl('Now');
+
+  expect(getPlan()).toMatchObject({ departure: null, dialDeparture: null });
+});
+
+test('the time is shown in the zone of the origin', async () => {
+  await openPlanner({
+    setUpServices: ({ locale }) =>
+      locale.setPreferences({ timeZone: 'America/New_York' }),
+  });
+
+  expect(screen.getByText('Today 08:00 MST')).toBeOnTheScreen();
+});

@@ -1,0 +1,119 @@
+import { expect, openPreview, test } from './fixtures';
+
+const getButton = (page, name) =>
+  page.getByRole('button', { name, exact: true });
+
+async function choosePlace(page, fieldName, text, label) {
+  await page.getByRole('textbox', { name: fieldName }).fill(text);
+  await getButton(page, label).click();
+}
+
+async function dragWithoutRelease(page, locator, deltaX, deltaY) {
+  await locator.hover();
+  const { x, y, width, height } = await locator.boundingBox();
+  await page.mouse.down();
+  await page.mouse.move(x + width / 2 + deltaX, y + height / 2 + deltaY, {
+    steps: 20,
+  });
+}
+
+test('a new user plans a route, changes it, saves it and finds it after a reload', async ({
+  page,
+}) => {
+  await openPreview(page);
+  await page.getByRole('radio', { name: 'Truck' }).click();
+  await getButton(page, 'Continue').click();
+  await getButton(page, 'Continue').click();
+  await getButton(page, 'Not now').click();
+
+  await getButton(page, 'Plan a route').click();
+  await choosePlace(page, 'Origin', 'Denver', 'Denver, CO');
+  await choosePlace(page, 'Destination', 'Salt Lake', 'Salt Lake City, UT');
+  await expect(getButton(page, 'Danger: hazards and timeline')).toBeVisible();
+  await expect(page.getByText(/hazards in driving order/)).toBeAttached();
+
+  await getButton(page, 'One day later').click();
+  await expect(
+    page.getByRole('slider', { name: 'Departure time' }),
+  ).not.toHaveAttribute('aria-valuetext', /^Today/);
+
+  await getButton(page, 'Add stop').click();
+  await choosePlace(page, 'Search for a stop', 'Laramie', 'Laramie, WY');
+  await getButton(page, 'Done').click();
+  await expect(page.getByText(/1 stop · arrive/)).toBeVisible();
+
+  await getButton(page, 'Save').click();
+  await page.getByRole('textbox', { name: 'Route name' }).fill('Salt Lake run');
+  await page.getByRole('dialog').getByRole('button', { name: 'Save' }).click();
+  await expect(getButton(page, 'Rename Salt Lake run')).toBeVisible();
+
+  await openPreview(page);
+  await page.getByRole('button', { name: /^Salt Lake run/ }).click();
+  await expect(page.getByText(/1 stop · arrive/)).toBeVisible();
+});
+
+test('dragging the dial recomputes the route before the release', async ({
+  page,
+}) => {
+  await openPreview(page, 'planner-hazards');
+  await expect(page.getByText(/arrive 3:25 PM/)).toBeVisible();
+
+  await dragWithoutRelease(
+    page,
+    page.getByRole('slider', { name: 'Departure time' }),
+    -130,
+    0,
+  );
+
+  await expect(page.getByText(/arrive 6:\d\d PM/)).toBeVisible();
+});
+
+test('releasing the dial commits a later 15-minute value', async ({ page }) => {
+  await openPreview(page, 'planner-hazards');
+
+  await dragWithoutRelease(
+    page,
+    page.getByRole('slider', { name: 'Departure time' }),
+    -130,
+    0,
+  );
+  await page.mouse.up();
+
+  await page.waitForFunction(
+    () => window.preview.stores.planner.getState().departure,
+  );
+  await expect(
+    page.getByRole('slider', { name: 'Departure time' }),
+  ).toHaveAttribute(
+    'aria-valuetext',
+    /^(?!Today 8:00 AM).*:(00|15|30|45) [AP]M$/,
+  );
+});
+
+test('dragging the sheet up reveals the hazards', async ({ page }) => {
+  await openPreview(page, 'planner-hazards');
+
+  await dragWithoutRelease(page, page.getByText('7 h 25 min'), 0, -400);
+  await page.mouse.up();
+
+  await expect(getButton(page, 'Danger: hazards and timeline')).toHaveAttribute(
+    'aria-expanded',
+    'true',
+  );
+  await expect(page.getByText(/hazards in driving order/)).toBeInViewport();
+});
+
+test('dragging a stop by its handle reorders the stops', async ({ page }) => {
+  await openPreview(page, 'stops-list');
+  const secondHandle = page.getByTestId('drag-handle-1');
+  const { y: secondHandleY } = await secondHandle.boundingBox();
+
+  await dragWithoutRelease(page, page.getByTestId('drag-handle-0'), 0, 125);
+  await expect
+    .poll(async () => (await secondHandle.boundingBox()).y)
+    .toBeLessThan(secondHandleY - 100);
+  await page.mouse.up();
+
+  await expect(getButton(page, 'Move Laramie earlier')).toBeDisabled();
+  await expect(getButton(page, 'Order automatically')).toBeVisible();
+});
