@@ -159,7 +159,7 @@ describe('hazards', () => {
   test('a pressed hazard opens its peak bubble', async () => {
     await openWithWeather(km => HAZARDS_BY_KM[km] ?? {});
 
-    await pressControl(/^Crosswind 80 km\/h/);
+    await pressControl(/^Crosswind 80 km\/h · Danger/);
 
     expect(screen.getByText('Km 75 · I-25')).toBeOnTheScreen();
   });
