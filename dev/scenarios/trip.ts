@@ -76,7 +76,7 @@ export const scenarios: Scenario[] = [
   { name: 'trip-landscape', isLandscape: true, setUpApp: approachWind },
   {
     name: 'trip-inside-hazard',
-    setUpApp: context => driveTrip(context, { drivenMinutes: 165 }),
+    setUpApp: context => driveTrip(context, { drivenMinutes: 140 }),
   },
   { name: 'trip-clear', setUpApp: driveClearRoad },
   {

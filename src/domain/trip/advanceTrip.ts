@@ -9,6 +9,7 @@ import { type EpochMs, MINUTE_MS, MINUTE_S, SECOND_MS } from '../time/units';
 import type { IndexedRoute } from './matchPosition';
 import { type NotifiedHazard, recordDueHazards } from './notifiedHazards';
 import {
+  getLiveDeparture,
   getProgressOffsetS,
   getStopVisit,
   hasArrived,
@@ -129,8 +130,7 @@ export function advanceTrip(
   const tracking = updateTracking(previous, input);
   const { progress } = tracking;
   const offsetS = getProgressOffsetS(route, progress, now);
-  // The departure that would have put the driver here now gives live ETAs.
-  const departure = now - offsetS * SECOND_MS;
+  const departure = getLiveDeparture(route, progress, now);
   const forecast = updateForecast(
     previous,
     input,

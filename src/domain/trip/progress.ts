@@ -101,7 +101,19 @@ export function getProgressOffsetS(
   );
 }
 
-export function hasArrived(route: SampledRoute, progress: TripProgress) {
+/** The departure that would have put the driver at `progress` now. It gives live ETAs. */
+export function getLiveDeparture(
+  route: SampledRoute,
+  progress: TripProgress,
+  now: EpochMs,
+): EpochMs {
+  return now - getProgressOffsetS(route, progress, now) * SECOND_MS;
+}
+
+export function hasArrived(
+  route: SampledRoute,
+  progress: TripProgress,
+): boolean {
   return (
     progress.matchedAt !== null &&
     getRouteLengthM(route) - progress.distanceM <= ARRIVAL_RADIUS_M
@@ -126,7 +138,9 @@ function findMatchedDistanceM(
   // Time spent at the origin must not bring the end of a round trip within reach.
   const isAtOrigin = isNearProgress && distanceM <= MATCH_RADIUS_M;
   const drivenS =
-    matchedAt === null || isAtOrigin ? 0 : (time - matchedAt) / SECOND_MS;
+    matchedAt === null || isAtOrigin
+      ? 0
+      : Math.abs(time - matchedAt) / SECOND_MS;
   const minM = distanceM - PROGRESS_TOLERANCE_M;
   const maxM = distanceM + PROGRESS_TOLERANCE_M + drivenS * MAX_SPEED_M_PER_S;
 

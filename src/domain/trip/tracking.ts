@@ -1,3 +1,4 @@
+import { getDistanceM } from '../geo/measure';
 import { isMoving } from '../geo/position';
 import type { Position } from '../geo/types';
 import { type EpochMs, MINUTE_MS, SECOND_MS } from '../time/units';
@@ -17,6 +18,8 @@ export interface Tracking {
   progress: TripProgress;
   /** The last usable position. */
   position: Position | null;
+  /** True when `position` is at rest, and no later reading contradicts that. */
+  isParked: boolean;
   /** When the wait for the first position began. */
   startedAt: EpochMs;
   /** The time of the first of the consecutive positions that match no part of the route. */
@@ -24,7 +27,13 @@ export interface Tracking {
 }
 
 export function createTracking(progress: TripProgress, now: EpochMs): Tracking {
-  return { progress, position: null, startedAt: now, unmatchedSince: null };
+  return {
+    progress,
+    position: null,
+    isParked: false,
+    startedAt: now,
+    unmatchedSince: null,
+  };
 }
 
 export function isOffRoute({ unmatchedSince }: Tracking, now: EpochMs) {
@@ -32,7 +41,7 @@ export function isOffRoute({ unmatchedSince }: Tracking, now: EpochMs) {
 }
 
 export function getGpsState(
-  { position, startedAt }: Tracking,
+  { position, isParked, startedAt }: Tracking,
   locationAccess: LocationAccess,
   now: EpochMs,
 ): GpsState {
@@ -43,27 +52,31 @@ export function getGpsState(
     return now - startedAt >= GPS_TIMEOUT_MS ? 'lost' : 'searching';
   }
   // A phone that is not moving can stop reporting positions.
-  const isParked = position.speedKmh !== null && !isMoving(position);
+
   return !isParked && now - position.time >= GPS_TIMEOUT_MS ? 'lost' : 'ok';
 }
 
-function isUsable(tracking: Tracking, position: Position, now: EpochMs) {
-  return (
-    position.accuracyM <= MAX_ACCURACY_M &&
-    Math.abs(now - position.time) < GPS_TIMEOUT_MS &&
-    position.time >= (tracking.position?.time ?? 0)
-  );
+function isCurrent(tracking: Tracking, { time }: Position, now: EpochMs) {
+  // The previous time lies in the future after the device's clock is set back.
+  const previousTime = Math.min(tracking.position?.time ?? 0, now);
+  return Math.abs(now - time) < GPS_TIMEOUT_MS && time >= previousTime;
 }
 
-/** Ignores a position that is inaccurate, stale or out of order. */
+/** A position that is inaccurate, stale or out of order does not move the progress. */
 export function applyPosition(
   route: IndexedRoute,
   tracking: Tracking,
   position: Position,
   now: EpochMs,
 ): Tracking {
-  if (!isUsable(tracking, position, now)) {
+  if (!isCurrent(tracking, position, now)) {
     return tracking;
+  }
+  if (position.accuracyM > MAX_ACCURACY_M) {
+    const hasMoved =
+      tracking.position !== null &&
+      getDistanceM(tracking.position, position) > 2 * position.accuracyM;
+    return hasMoved ? { ...tracking, isParked: false } : tracking;
   }
   const allowsJump = tracking.position === null || isOffRoute(tracking, now);
   const progress = matchProgress(
@@ -75,6 +88,7 @@ export function applyPosition(
   return {
     ...tracking,
     position,
+    isParked: position.speedKmh !== null && !isMoving(position),
     progress: progress ?? tracking.progress,
     unmatchedSince: progress ? null : tracking.unmatchedSince ?? position.time,
   };

@@ -1,26 +1,20 @@
 import { takeWhile } from 'es-toolkit';
-import { type ForecastNeed, REFRESH_AGE_MS } from '../forecast/needs';
+
 import {
   computeRouteForecast,
   type RouteForecast,
   type RouteForecastInput,
   summarizeForecast,
 } from '../forecast/routeForecast';
-import { dropExpiredRecords, getEta } from '../forecast/routeWeather';
+import { dropExpiredRecords } from '../forecast/routeWeather';
 import type { DataState } from '../forecast/types';
 import type { Level } from '../hazard/types';
 import { findPointAtDistance } from '../route/schedule';
 import type { BubblePoint, SampledRoute } from '../route/types';
 import { MAX_LEAD_MINUTES } from '../settings/types';
-import { type EpochMs, HOUR_MS, MINUTE_MS } from '../time/units';
+import { MINUTE_MS } from '../time/units';
 import { listSections } from './sections';
 import type { HazardSection } from './types';
-
-export const TRIP_REFRESH_INTERVAL_MS = 10 * MINUTE_MS;
-/** The road that is fetched at every refresh. The rest is fetched before it expires. */
-const REFRESH_HORIZON_MS = 3 * HOUR_MS;
-/** The hours beside an ETA cover a driver who is early or late while offline. */
-const ETA_MARGIN_MS = HOUR_MS;
 
 export interface TripForecast {
   /** What the forecast was computed from. Its `weather` includes expired records. */
@@ -34,7 +28,7 @@ export interface TripForecast {
 }
 
 /** From the point that starts the driver's stretch of road. */
-function listRemainingPoints<Point extends BubblePoint>(
+export function listRemainingPoints<Point extends BubblePoint>(
   points: Point[],
   progressM: number,
 ): Point[] {
@@ -77,21 +71,4 @@ export function computeTripForecast(
     warningSections: listRemainingSections(['caution', 'danger']),
     advisorySections: listRemainingSections(['advisory']),
   };
-}
-
-export function listTripNeeds(
-  { points }: SampledRoute,
-  progressM: number,
-  departure: EpochMs,
-  now: EpochMs,
-): ForecastNeed[] {
-  return listRemainingPoints(points, progressM).map(point => {
-    const eta = getEta(point, departure);
-    const isNear = eta - now <= REFRESH_HORIZON_MS;
-    return {
-      point,
-      range: { start: eta - ETA_MARGIN_MS, end: eta + ETA_MARGIN_MS },
-      maxAgeMs: isNear ? TRIP_REFRESH_INTERVAL_MS : REFRESH_AGE_MS,
-    };
-  });
 }

@@ -12,6 +12,7 @@ import { listSummaryNotices } from './summaryTexts';
 
 /** A shorter distance would round to "0 mi". */
 const MIN_SHOWN_DISTANCE_M = 100;
+const NEAR_HAZARD_S = MAX_LEAD_MINUTES * MINUTE_S;
 
 export interface TripHeadline {
   level: DisplayLevel;
@@ -71,7 +72,9 @@ export function describeHazardAhead(
       isInside
         ? t('trip.now')
         : format.formatDuration(Math.max(durationS, MINUTE_S)),
-      kind === 'crosswind' && describeWindSide(format, bubble),
+      kind === 'crosswind' &&
+        durationS <= NEAR_HAZARD_S &&
+        describeWindSide(format, bubble),
       expiredForecastAt !== null &&
         t('weather.forecastFrom', {
           time: format.formatRecentTime(expiredForecastAt, now),
@@ -142,7 +145,7 @@ function describeHeadline(format: Formatter, trip: ActiveTrip): TripHeadline {
     return hazard ?? describeClearRoad(format, trip);
   }
   // A distant hazard as the headline would imply a clear road up to it.
-  if (hazard && nextHazard.durationS <= MAX_LEAD_MINUTES * MINUTE_S) {
+  if (hazard && nextHazard.durationS <= NEAR_HAZARD_S) {
     return hazard;
   }
   return createStatusHeadline(

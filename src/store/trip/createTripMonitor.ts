@@ -1,27 +1,36 @@
 import { isEqual } from 'es-toolkit';
+import {
+  mergeRouteWeather,
+  type RouteWeather,
+} from '../../domain/forecast/routeWeather';
 import type { Position } from '../../domain/geo/types';
 import type { SampledRoute } from '../../domain/route/types';
-import { type EpochMs, MINUTE_MS, SECOND_MS } from '../../domain/time/units';
+import { type EpochMs, MINUTE_MS } from '../../domain/time/units';
 import {
   advanceTrip,
   type TripEngineState,
   type TripStep,
 } from '../../domain/trip/advanceTrip';
-import { getProgressOffsetS } from '../../domain/trip/progress';
+import { getLiveDeparture } from '../../domain/trip/progress';
 import { replaceRoute, transferAlerts } from '../../domain/trip/replaceRoute';
 import type { LocationAccess } from '../../domain/trip/tracking';
 import {
   listTripNeeds,
+  trimTripWeather,
   TRIP_REFRESH_INTERVAL_MS,
-} from '../../domain/trip/tripForecast';
+} from '../../domain/trip/refresh';
 import type { ActiveTrip } from '../../domain/trip/types';
 import type { Unsubscribe } from '../../services/Unsubscribe';
 import type { CoreStores } from '../createCoreStores';
-import { subscribeToWeather } from '../routeWeather';
+import {
+  readWeatherSources,
+  selectRouteWeather,
+  subscribeToWeather,
+} from '../routeWeather';
 import { createRerouter } from './createRerouter';
 import { createTripNotifier } from './createTripNotifier';
 import type { ResumableTrip, TripRecords } from './tripRecords';
-import { readTripWeather } from './tripWeather';
+
 import type { TripState } from './types';
 
 const SAVE_INTERVAL_MS = MINUTE_MS;
@@ -54,6 +63,8 @@ export function createTripMonitor(
   const { clock } = stores.services;
   let { state } = initial;
   let weather = readWeather(initial.weather);
+  /** The base of the next merge. Each save trims it, so it does not grow with time. */
+  let lastKnownWeather = weather;
   let isTracking = false;
   let isStopped = false;
   let savedAt = -Infinity;
@@ -68,14 +79,15 @@ export function createTripMonitor(
     onStateChange: rerouteState => onChange({ rerouteState }),
   });
 
-  function getDeparture(now: EpochMs): EpochMs {
-    const { route, tracking } = state;
-    return now - getProgressOffsetS(route, tracking.progress, now) * SECOND_MS;
+  /** The live values, plus those of `lastKnown` at any age. */
+  function readWeather(lastKnown: RouteWeather | null): RouteWeather {
+    const live = selectRouteWeather(readWeatherSources(stores), state.route);
+    return lastKnown ? mergeRouteWeather(live, lastKnown) : live;
   }
 
-  function readWeather(retained: ResumableTrip['weather']) {
-    const departure = getDeparture(clock.getTime());
-    return readTripWeather(stores, state.route, departure, retained);
+  function updateWeather(lastKnown: RouteWeather): void {
+    weather = readWeather(lastKnown);
+    lastKnownWeather = weather;
   }
 
   function getLocationAccess(): LocationAccess {
@@ -91,7 +103,12 @@ export function createTripMonitor(
       return tripRecords.saveTrip(state);
     }
     weatherSavedAt = isLoading(state) ? -Infinity : now;
-    return tripRecords.saveTrip(state, weather.retained);
+    const trimmed = trimTripWeather(
+      weather,
+      getLiveDeparture(state.route, state.tracking.progress, now),
+    );
+    lastKnownWeather = trimmed;
+    return tripRecords.saveTrip(state, trimmed);
   }
 
   /** A warning is stored before it is announced, so that a relaunch cannot repeat it. */
@@ -116,7 +133,7 @@ export function createTripMonitor(
       now,
       position,
       locationAccess,
-      weather: weather.current,
+      weather,
       vehicleType,
       leadMinutes,
     });
@@ -152,7 +169,7 @@ export function createTripMonitor(
 
   function switchRoute(route: SampledRoute): void {
     state = replaceRoute(state, route);
-    weather = readWeather(transferAlerts(weather.retained, route));
+    updateWeather(transferAlerts(weather, route));
     savedAt = -Infinity;
     weatherSavedAt = -Infinity;
     watchAlerts();
@@ -169,16 +186,10 @@ export function createTripMonitor(
       subscriptions.push(
         forecasts.getState().addDemand({
           priority: 'trip',
-          listNeeds: now =>
-            listTripNeeds(
-              state.route,
-              state.tracking.progress.distanceM,
-              getDeparture(now),
-              now,
-            ),
+          listNeeds: now => listTripNeeds(state, now),
         }),
         subscribeToWeather(stores, () => {
-          weather = readWeather(weather.retained);
+          updateWeather(lastKnownWeather);
           runStep();
         }),
         settings.subscribe(() => runStep()),

@@ -24,7 +24,7 @@ import { type TripConfirmation, TripDialogs } from './TripDialogs';
 import { TripPanel } from './TripPanel';
 
 /** Narrower than this, in points at a font scale of 1, the hazard card is compact. */
-const MIN_REGULAR_WIDTH = 360;
+const MIN_REGULAR_WIDTH = 330;
 
 interface DrivingViewProps {
   trip: ActiveTrip;
@@ -37,6 +37,9 @@ export function DrivingView({ trip, onBack, onEnd }: DrivingViewProps) {
   const insets = useSafeAreaInsets();
   const { width, height, fontScale } = useWindowDimensions();
   const isLandscape = width > height;
+  // The width of the hazard card and of the three values, at a font scale of 1.
+  const columnWidth =
+    (isLandscape ? width / 2 : width - spacing.xxl) / fontScale;
   const [confirmation, setConfirmation] = useState<TripConfirmation | null>(
     null,
   );
@@ -86,7 +89,7 @@ export function DrivingView({ trip, onBack, onEnd }: DrivingViewProps) {
             <HazardCard
               trip={trip}
               texts={texts}
-              isCompact={isLandscape || width / fontScale < MIN_REGULAR_WIDTH}
+              isCompact={columnWidth < MIN_REGULAR_WIDTH}
             />
             <StatusBanner trip={trip} />
           </ScrollView>
@@ -106,9 +109,7 @@ export function DrivingView({ trip, onBack, onEnd }: DrivingViewProps) {
       <TripPanel
         texts={texts}
         isLandscape={isLandscape}
-        valuesWidth={
-          (isLandscape ? width / 2 : width - spacing.xxl) / fontScale
-        }
+        valuesWidth={columnWidth}
         onBack={onBack}
         onEnd={() => setConfirmation('endTrip')}
         onSkipStop={

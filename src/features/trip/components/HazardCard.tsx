@@ -14,9 +14,8 @@ import {
   spacing,
   surfaces,
 } from '../../../shared/theme';
-
-/** A longer headline would wrap to three lines at the title size. */
-const MAX_TITLE_LENGTH = 30;
+import { tripTypography } from '../../../shared/theme/trip';
+import { useConnectionNotice } from '../hooks/useConnectionNotice';
 
 const GPS_ICONS: Record<Exclude<GpsState, 'ok'>, IconName> = {
   searching: 'crosshairs-question',
@@ -40,14 +39,15 @@ function getIcon(trip: ActiveTrip, { icon }: TripTexts): IconName {
 interface HazardCardProps {
   trip: ActiveTrip;
   texts: TripTexts;
-  /** For a narrow column: a smaller icon and padding. */
+  /** For a narrow column: a smaller headline, icon and padding. */
   isCompact: boolean;
 }
 
 export function HazardCard({ trip, texts, isCompact }: HazardCardProps) {
-  const { level, headline, levelText, detailText, noticeText } = texts;
+  const { level, headline, levelText, detailText } = texts;
+  const noticeText = joinDetails(useConnectionNotice(trip), texts.noticeText);
   const { solid, text } = levelColors[level];
-  const isLong = isCompact && headline.length > MAX_TITLE_LENGTH;
+
   return (
     <View
       accessible
@@ -63,7 +63,12 @@ export function HazardCard({ trip, texts, isCompact }: HazardCardProps) {
           size={isCompact ? sizes.touchTarget : sizes.drivingTouchTarget}
         />
         <View style={styles.texts}>
-          <AppText variant={isLong ? 'heading' : 'title'}>{headline}</AppText>
+          <AppText
+            variant="title"
+            style={isCompact && tripTypography.compactHeadline}
+          >
+            {headline}
+          </AppText>
           <AppText color={colors.textSecondary}>
             {levelText !== null && (
               <AppText variant="bodyStrong" color={text}>
@@ -74,7 +79,7 @@ export function HazardCard({ trip, texts, isCompact }: HazardCardProps) {
           </AppText>
         </View>
       </View>
-      {noticeText !== null && (
+      {noticeText !== '' && (
         <View style={styles.notice}>
           <Icon
             name="alert-circle-outline"

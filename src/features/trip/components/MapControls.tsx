@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ActiveTrip } from '../../../domain/trip/types';
@@ -39,7 +40,12 @@ export function MapControls({
     <View style={styles.controls}>
       <View style={styles.labels}>
         <RadarChip view={radar.view} isLarge />
-        <MapCredits weatherCredit={radar.credit} />
+        <MapCredits
+          weatherCredit={compact([
+            radar.credit,
+            t('common.credits.forecast'),
+          ]).join('\n')}
+        />
       </View>
       <View style={styles.column}>
         {isStacked && rail}

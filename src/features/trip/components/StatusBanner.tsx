@@ -2,12 +2,11 @@ import { getPlaceName } from '../../../domain/route/itinerary';
 import { MINUTE_S } from '../../../domain/time/units';
 import type { ActiveTrip } from '../../../domain/trip/types';
 import { Banner } from '../../../shared/components/Banner';
-import { describeOffline } from '../../../shared/format/summaryTexts';
 import { useExternalApps } from '../../../shared/hooks/useExternalApps';
 import { useFormatter } from '../../../shared/hooks/useFormatter';
 import { useAppStore } from '../../../store/StoresProvider';
 
-/** The most urgent thing that limits the trip's warnings, else the dwell at a stop. */
+/** The permission that the trip's warnings lack, else the dwell at a stop. */
 export function StatusBanner({ trip }: { trip: ActiveTrip }) {
   const format = useFormatter();
   const { t } = format;
@@ -21,8 +20,6 @@ export function StatusBanner({ trip }: { trip: ActiveTrip }) {
     'trip',
     state => state.hasNotificationPermission,
   );
-  const rerouteState = useAppStore('trip', state => state.rerouteState);
-  const isOnline = useAppStore('device', state => state.isOnline);
   const common = { level: 'unknown', isLarge: true } as const;
 
   if (trip.gpsState === 'denied') {
@@ -36,18 +33,6 @@ export function StatusBanner({ trip }: { trip: ActiveTrip }) {
       />
     );
   }
-  if (
-    rerouteState === 'routing' ||
-    (rerouteState === 'failed' && trip.isOffRoute)
-  ) {
-    return (
-      <Banner
-        {...common}
-        icon="routes"
-        text={t(`trip.reroute.${rerouteState}`)}
-      />
-    );
-  }
   if (!canNotify) {
     return (
       <Banner
@@ -57,10 +42,6 @@ export function StatusBanner({ trip }: { trip: ActiveTrip }) {
         onPress={openSystemSettings}
       />
     );
-  }
-  if (!isOnline) {
-    const text = describeOffline(format, trip.forecast.summary, trip.updatedAt);
-    return <Banner {...common} icon="cloud-off-outline" text={text} />;
   }
   if (trip.dwell) {
     const text = t('trip.dwell', {

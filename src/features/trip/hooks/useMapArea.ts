@@ -7,7 +7,7 @@ import {
 import type { MapPadding } from '../../../services/map/MapRenderer';
 
 /** The driver's marker stays this far above the bottom of the uncovered map, clear of the credits. */
-const DRIVER_INSET = 110;
+const DRIVER_INSET = 120;
 /** In a short area the marker stays at least this far down, as a fraction of its height. */
 const MIN_DRIVER_FRACTION = 0.45;
 
