@@ -10,20 +10,23 @@ const DRIVE_STEP_COUNT = 23;
 const setUpServices = ({ location }: FakeServices) =>
   location.setPermission('granted');
 
-async function connectCar(context: PreviewContext) {
+async function saveSampleRoute(context: PreviewContext) {
   await finishOnboarding(context);
   await saveRoute(context, {
     name: 'Salt Lake run',
     departure: context.services.clock.getTime() + 30 * MINUTE_MS,
   });
-  context.services.carDisplay.setConnected(true);
-  context.services.location.emitPosition();
+}
+
+function connectCar({ services }: PreviewContext) {
+  services.carDisplay.setConnected(true);
+  services.location.emitPosition();
 }
 
 /** Drives the saved route until the crosswind past Cheyenne is near. */
 async function driveSavedRoute(context: PreviewContext) {
   const { stores, services, simulator } = context;
-  await connectCar(context);
+  await saveSampleRoute(context);
   const [savedRoute] = stores.routes.getState().routes;
   await stores.trip.getState().startTrip({
     route: await stores.routes.getState().loadSampledRoute(savedRoute),
@@ -42,12 +45,17 @@ async function driveSavedRoute(context: PreviewContext) {
 
 /** The stand-ins are in the panel, which a wide page shows. */
 export const scenarios: Scenario[] = [
-  { name: 'surfaces-no-trip', setUpServices, setUpApp: connectCar },
+  {
+    name: 'surfaces-no-trip',
+    setUpServices,
+    setUpApp: saveSampleRoute,
+    steps: [connectCar],
+  },
   {
     name: 'surfaces-trip',
     setUpServices,
     setUpApp: driveSavedRoute,
-    steps: [({ navigation }) => navigation.navigate('Trip')],
+    steps: [connectCar],
   },
   {
     name: 'surfaces-metric',
