@@ -182,6 +182,7 @@ export const scenarios: Scenario[] = [
     steps: [
       ({ services }) => services.billing.setEntitlement(true),
       { press: 'Restore purchase' },
+      { waitFor: /^Purchase restored/ },
     ],
   }),
   createPurchaseScenario('purchase-nothing-to-restore', {

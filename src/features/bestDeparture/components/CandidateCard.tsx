@@ -50,10 +50,10 @@ export const CandidateCard = memo(function CandidateCardView({
     time: format.formatEta(bubbles[bubbles.length - 1], bubbles[0]),
   });
   const summaryText = joinDetails(
-    getSummaryLevelText(format, summary),
+    summary.displayLevel !== 'unknown' && getSummaryLevelText(format, summary),
     describeSummary(format, summary),
   );
-  const scoreKey = summary.isIncomplete ? 'partialScore' : 'score';
+  const scoreKey = summary.isIncomplete ? 'partialScoreLabel' : 'scoreLabel';
   const bestText = isFirst && !summary.isIncomplete && t('bestDeparture.best');
   return (
     <Touchable
@@ -61,7 +61,7 @@ export const CandidateCard = memo(function CandidateCardView({
       label={compact([
         departureText,
         bestText,
-        t(`bestDeparture.${scoreKey}Label`, { score }),
+        t(`bestDeparture.${scoreKey}`, { score }),
         arrivalText,
         summaryText,
         ...listSummaryNotices(format, summary),
@@ -85,9 +85,11 @@ export const CandidateCard = memo(function CandidateCardView({
           </AppText>
         </View>
         <View style={styles.score}>
-          <AppText variant="title">{score}</AppText>
+          <AppText variant="title">
+            {summary.isIncomplete ? `${score}+` : score}
+          </AppText>
           <AppText variant="footnote" color={colors.textSecondary}>
-            {t(`bestDeparture.${scoreKey}`)}
+            {t('bestDeparture.score')}
           </AppText>
         </View>
       </View>

@@ -38,6 +38,14 @@ describe('PurchaseSheet', () => {
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
+  it('closes with a notice after a restore', async () => {
+    const billing = await openSheet();
+    billing.setEntitlement(true);
+    await pressControl('Restore purchase');
+    expect(screen.queryByText('Milecast Pro')).not.toBeOnTheScreen();
+    expect(screen.getByText(/^Purchase restored/)).toBeOnTheScreen();
+  });
+
   it('says when there is nothing to restore', async () => {
     await openSheet();
     await pressControl('Restore purchase');

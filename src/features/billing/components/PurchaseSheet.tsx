@@ -69,7 +69,12 @@ export function PurchaseSheet() {
 
 const styles = StyleSheet.create({
   root: { flex: 1 },
-  backdrop: { flex: 1, backgroundColor: colors.scrim },
+  backdrop: {
+    flex: 1,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+    backgroundColor: colors.scrim,
+  },
   content: {
     alignSelf: 'center',
     gap: spacing.md,

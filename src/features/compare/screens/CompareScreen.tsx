@@ -41,7 +41,7 @@ function useOptionsCamera(routes: SampledRoute[], panelHeight: number) {
       createBoundsCamera(getBounds(routes.flatMap(route => route.points)), {
         top: insets.top + spacing.xxl,
         right: MAP_SIDE_PADDING,
-        bottom: panelHeight + sizes.touchTarget,
+        bottom: panelHeight + sizes.touchTarget + spacing.md,
         left: MAP_SIDE_PADDING,
       }),
     [routes, insets.top, panelHeight],

@@ -5,6 +5,7 @@ import type { Stop } from '../../../domain/route/types';
 import { AppText } from '../../../shared/components/AppText';
 import { HazardStrip } from '../../../shared/components/HazardStrip';
 import { Icon } from '../../../shared/components/Icon';
+import { Skeleton } from '../../../shared/components/Skeleton';
 import { SummaryBadge } from '../../../shared/components/SummaryBadge';
 import { SummaryNotices } from '../../../shared/components/SummaryNotices';
 import { Touchable } from '../../../shared/components/Touchable';
@@ -20,8 +21,16 @@ import {
 } from '../../../shared/format/summaryTexts';
 import { useFormatter } from '../../../shared/hooks/useFormatter';
 import { useNow } from '../../../shared/hooks/useNow';
-import { colors, iconSizes, spacing, surfaces } from '../../../shared/theme';
+import {
+  colors,
+  iconSizes,
+  sizes,
+  spacing,
+  surfaces,
+} from '../../../shared/theme';
 import type { DayForecast } from '../hooks/useDayForecasts';
+
+const SUMMARY_HEIGHT = 27;
 
 interface DayCardProps extends Pick<DayForecast, 'day' | 'forecast'> {
   onPress(): void;
@@ -95,14 +104,23 @@ export function DayCard({ day, forecast, onPress }: DayCardProps) {
           color={colors.textSecondary}
         />
       </View>
-      <HazardStrip strip={forecast.strip} />
-      <View style={styles.row}>
-        <AppText variant="caption" style={styles.texts}>
-          {weatherText}
-        </AppText>
-        <SummaryBadge summary={summary} />
-      </View>
-      <SummaryNotices summary={summary} />
+      {summary.dataStates.includes('loading') ? (
+        <>
+          <Skeleton height={sizes.strip} />
+          <Skeleton height={SUMMARY_HEIGHT} width="60%" />
+        </>
+      ) : (
+        <>
+          <HazardStrip strip={forecast.strip} />
+          <View style={styles.row}>
+            <AppText variant="caption" style={styles.texts}>
+              {weatherText}
+            </AppText>
+            <SummaryBadge summary={summary} />
+          </View>
+          <SummaryNotices summary={summary} />
+        </>
+      )}
     </Touchable>
   );
 }

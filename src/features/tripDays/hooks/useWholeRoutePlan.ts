@@ -23,9 +23,7 @@ export function useWholeRoutePlan(): WholeRoutePlan {
     () =>
       navigation.addListener('focus', () => {
         if (suspendedPlan) {
-          // Cancels a request that an edit of the day left in flight.
-          planner.getState().startNewPlan();
-          planner.setState(suspendedPlan);
+          planner.getState().restorePlan(suspendedPlan);
           setSuspendedPlan(null);
         }
       }),
