@@ -24,7 +24,7 @@ export function WeatherFailureRow({ summaries }: WeatherFailureRowProps) {
 
   if (!isOnline) {
     const text = describeOffline(format, summaries[0], now);
-    return <NoticeLine icon="cloud-off-outline" text={text} />;
+    return <NoticeLine icon="wifi-off" text={text} />;
   }
   const hasFailedForecast = summaries.some(({ dataStates }) =>
     dataStates.includes('unavailable'),
