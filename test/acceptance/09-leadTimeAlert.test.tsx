@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { renderTrip } from '../trip/renderTrip';
 import { createTripServices, HEAVY_RAIN } from '../trip/tripHarness';
 

@@ -9,12 +9,11 @@ test('a hazard that comes within 15 minutes gives one notification and one watch
     const { clock, pushChannel, surfacePublisher } = window.preview.services;
     const waitForPromises = () => new Promise(resolve => setTimeout(resolve));
     surfacePublisher.setWatchActive(true);
-    while (pushChannel.shownNotifications.length === 0) {
-      clock.advanceTime(60_000, 30_000);
+    // The crosswind starts 93 minutes ahead.
+    for (const minutes of [40, 35, 5]) {
+      clock.advanceTime(minutes * 60_000, 30_000);
       await waitForPromises();
     }
-    clock.advanceTime(120_000, 30_000);
-    await waitForPromises();
     return {
       titles: pushChannel.shownNotifications.map(({ title }) => title),
       hapticCount: surfacePublisher.watchHaptics.length,
@@ -23,7 +22,9 @@ test('a hazard that comes within 15 minutes gives one notification and one watch
 
   expect(titles).toEqual([expect.stringMatching(/^Crosswind in 1\d mi$/)]);
   expect(hapticCount).toBe(1);
-  await expect(page.getByText(/^Crosswind in 1\d mi$/)).toBeVisible();
+  await expect(
+    page.getByRole('group', { name: /^Crosswind in 1\d mi/ }),
+  ).toBeVisible();
 });
 
 test('End trip asks first, then returns to Routes', async ({ page }) => {

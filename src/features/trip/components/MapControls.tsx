@@ -1,4 +1,3 @@
-import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ActiveTrip } from '../../../domain/trip/types';
@@ -40,12 +39,7 @@ export function MapControls({
     <View style={styles.controls}>
       <View style={styles.labels}>
         <RadarChip view={radar.view} isLarge />
-        <MapCredits
-          weatherCredit={compact([
-            radar.credit,
-            t('common.credits.forecast'),
-          ]).join('\n')}
-        />
+        <MapCredits weatherCredit={radar.credit} />
       </View>
       <View style={styles.column}>
         {isStacked && rail}

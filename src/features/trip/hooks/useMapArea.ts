@@ -8,8 +8,8 @@ import type { MapPadding } from '../../../services/map/MapRenderer';
 
 /** The driver's marker stays this far above the bottom of the uncovered map, clear of the credits. */
 const DRIVER_INSET = 120;
-/** In a short area the marker stays at least this far down, as a fraction of its height. */
-const MIN_DRIVER_FRACTION = 0.45;
+/** In a short area the marker stays at least this far below its top. */
+const MIN_DRIVER_TOP = 24;
 
 /**
  * Measures the part of the map that no panel covers, and returns the padding
@@ -21,8 +21,7 @@ export function useMapArea() {
   const [area, setArea] = useState<LayoutRectangle | null>(null);
   const padding = useMemo((): MapPadding => {
     const { x, y, width, height } = area ?? { ...window, x: 0, y: 0 };
-    const driverY =
-      y + Math.max(height - DRIVER_INSET, height * MIN_DRIVER_FRACTION);
+    const driverY = y + Math.max(height - DRIVER_INSET, MIN_DRIVER_TOP);
     const belowCenter = 2 * driverY - window.height;
     return {
       top: Math.max(belowCenter, 0),
