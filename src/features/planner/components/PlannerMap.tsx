@@ -98,7 +98,11 @@ export function PlannerMap({
       <View style={[styles.overlay, { top: topInset, bottom: bottomInset }]}>
         <RadarChip view={radar.view} />
         <View style={styles.controls}>
-          <MapCredits weatherCredit={radar.credit} />
+          <MapCredits
+            weatherCredit={
+              radar.credit && `${radar.credit}\n${t('common.credits.forecast')}`
+            }
+          />
           <View style={styles.buttons}>
             <RoundButton
               label={t('planner.radar')}

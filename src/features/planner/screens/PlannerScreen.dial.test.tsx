@@ -3,7 +3,7 @@ import { NOW } from '../../../../test/builders';
 import { dragDial } from '../../../../test/dragDial';
 import { openPlanner } from '../../../../test/openPlanner';
 import { pressControl } from '../../../../test/renderApp';
-import { DAY_MS } from '../../../domain/time/units';
+import { DAY_MS, HOUR_MS } from '../../../domain/time/units';
 
 beforeEach(() => jest.useFakeTimers({ doNotFake: ['setImmediate'] }));
 afterEach(() => jest.useRealTimers());
@@ -68,6 +68,19 @@ test('a fling plays one haptic tick for each hour that it passes', async () => {
   await turnDial(0.25, { velocityX: -432 });
 
   expect(services.haptics.playedPatterns).toEqual(['tick', 'tick', 'tick']);
+});
+
+test('a fling updates the plan once for each hour that it passes', async () => {
+  const { stores } = await openPlanner();
+  const dialHours = [];
+  stores.planner.subscribe(({ dialDeparture }) =>
+    dialHours.push(dialDeparture && (dialDeparture - NOW) / HOUR_MS),
+  );
+
+  await turnDial(0.25, { velocityX: -432 });
+
+  // The last two updates are the release and its commit.
+  expect(dialHours).toEqual([1, 2, 3, 3.25, null]);
 });
 
 test('with haptics off the dial plays no tick', async () => {

@@ -47,7 +47,7 @@ test('a longer dwell delays the later arrivals', async () => {
 
   await pressControl('Increase time at Km 100');
 
-  expect(screen.getByText('20 min')).toBeOnTheScreen();
+  expect(screen.getByText('20 min stop')).toBeOnTheScreen();
   expect(screen.getByText('Arrive 11:20')).toBeOnTheScreen();
 });
 

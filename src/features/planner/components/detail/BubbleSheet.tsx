@@ -127,7 +127,7 @@ export function BubbleSheet({
               )}
             />
           )}
-          {isIncomplete && (
+          {isIncomplete && displayLevel !== 'unknown' && (
             <NoticeLine text={t('weather.incompleteForecast')} />
           )}
           {summary.alertCheckState !== 'checked' && (

@@ -46,12 +46,13 @@ function EndpointField({ endpoint, query, onQueryChange }: EndpointFieldProps) {
   }, [isEditing]);
 
   const isOrigin = endpoint === 'origin';
+  const isHighlighted = query ? isEditing : isOrigin;
   return (
     <>
       <Icon
         name={isOrigin ? 'circle-double' : 'map-marker'}
         size={iconSizes.md}
-        color={isOrigin ? colors.accent : colors.text}
+        color={isHighlighted ? colors.accent : colors.text}
       />
       <TextField
         ref={inputRef}

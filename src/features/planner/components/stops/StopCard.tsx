@@ -9,6 +9,7 @@ import { Stepper } from '../../../../shared/components/Stepper';
 import { useFormatter } from '../../../../shared/hooks/useFormatter';
 import { colors, sizes, spacing, surfaces } from '../../../../shared/theme';
 import { useAppStore, useStores } from '../../../../store/StoresProvider';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { IconButton } from '../IconButton';
 
 const DWELL_OPTIONS_S = [
@@ -29,6 +30,8 @@ export function StopCard({ stop, index, detail }: StopCardProps) {
   const { moveStop, removeStop, setStopDwell } = useStores().planner.getState();
   const stopCount = useAppStore('planner', plan => plan.stops.length);
   const name = getPlaceName(stop.label);
+  const duration = format.formatDuration(stop.dwellS);
+  const isCompact = useIsCompact();
   return (
     <View style={styles.card}>
       <View style={styles.row}>
@@ -60,7 +63,7 @@ export function StopCard({ stop, index, detail }: StopCardProps) {
           name={t('stops.dwell', { name })}
           values={DWELL_OPTIONS_S}
           value={stop.dwellS}
-          valueText={format.formatDuration(stop.dwellS)}
+          valueText={isCompact ? duration : t('planner.dwell', { duration })}
           onChange={dwellS => setStopDwell(index, dwellS)}
         />
         <View style={styles.row}>

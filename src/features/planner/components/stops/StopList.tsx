@@ -77,7 +77,9 @@ export function StopList() {
           data={listKeyedStops(stops)}
           rowGap={spacing.sm}
           overDrag="vertical"
+          // A handle cannot start a scroll, so even a quick drag on it reorders.
           dragActivationDelay={0}
+          dragActivationFailOffset={Infinity}
           activeItemScale={DRAGGED_CARD_SCALE}
           scrollableRef={scrollRef}
           renderItem={({ item: { stop }, index }) => (
