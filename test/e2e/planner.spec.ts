@@ -1,16 +1,30 @@
+import type { Locator, Page } from '@playwright/test';
 import { expect, openPreview, test } from './fixtures';
 
-const getButton = (page, name) =>
+const getButton = (page: Page, name: string) =>
   page.getByRole('button', { name, exact: true });
 
-async function choosePlace(page, fieldName, text, label) {
+async function choosePlace(
+  page: Page,
+  fieldName: string,
+  text: string,
+  label: string,
+) {
   await page.getByRole('textbox', { name: fieldName }).fill(text);
   await getButton(page, label).click();
 }
 
-async function dragWithoutRelease(page, locator, deltaX, deltaY) {
+const getBox = (locator: Locator) =>
+  locator.evaluate(element => element.getBoundingClientRect());
+
+async function dragWithoutRelease(
+  page: Page,
+  locator: Locator,
+  deltaX: number,
+  deltaY: number,
+) {
   await locator.hover();
-  const { x, y, width, height } = await locator.boundingBox();
+  const { x, y, width, height } = await getBox(locator);
   await page.mouse.down();
   await page.mouse.move(x + width / 2 + deltaX, y + height / 2 + deltaY, {
     steps: 20,
@@ -106,11 +120,11 @@ test('dragging the sheet up reveals the hazards', async ({ page }) => {
 test('dragging a stop by its handle reorders the stops', async ({ page }) => {
   await openPreview(page, 'stops-list');
   const secondHandle = page.getByTestId('drag-handle-1');
-  const { y: secondHandleY } = await secondHandle.boundingBox();
+  const { y: secondHandleY } = await getBox(secondHandle);
 
   await dragWithoutRelease(page, page.getByTestId('drag-handle-0'), 0, 125);
   await expect
-    .poll(async () => (await secondHandle.boundingBox()).y)
+    .poll(async () => (await getBox(secondHandle)).y)
     .toBeLessThan(secondHandleY - 100);
   await page.mouse.up();
 

@@ -3,7 +3,7 @@ import type { RouteForecast } from '../../domain/forecast/routeForecast';
 import type { DisplayLevel } from '../../domain/hazard/types';
 import { getPlaceName } from '../../domain/route/itinerary';
 import { sliceLine } from '../../domain/route/measurePath';
-import type { SampledRoute } from '../../domain/route/types';
+import type { Place, SampledRoute } from '../../domain/route/types';
 import type { MapLayer, MapScene } from '../../services/map/MapRenderer';
 import { colors, levelColors, mapColors } from '../theme';
 import {
@@ -16,6 +16,7 @@ import {
 /** Each feature has the `index` of its bubble. */
 export const BUBBLE_SOURCE_ID = 'bubbles';
 const STRETCH_SOURCE_ID = 'stretches';
+const PLACE_SOURCE_ID = 'places';
 const ROUND_LINE = { 'line-cap': 'round', 'line-join': 'round' } as const;
 
 /** The geometry depends on the route alone: a new forecast changes only colours. */
@@ -129,39 +130,43 @@ function buildBubbleLayer({ bubbles }: RouteForecast): MapLayer {
 
 const IS_WAYPOINT: ExpressionSpecification = ['!=', ['get', 'name'], ''];
 
-const WAYPOINT_LAYERS: MapLayer[] = [
-  {
-    id: 'waypoint-dots',
-    type: 'circle',
-    source: BUBBLE_SOURCE_ID,
-    filter: IS_WAYPOINT,
-    paint: {
-      'circle-color': colors.text,
-      'circle-radius': 5.5,
-      'circle-stroke-color': mapColors.routeCasing,
-      'circle-stroke-width': 2,
+function buildWaypointLayers(source: string): MapLayer[] {
+  return [
+    {
+      id: `${source}-waypoint-dots`,
+      type: 'circle',
+      source,
+      filter: IS_WAYPOINT,
+      paint: {
+        'circle-color': colors.text,
+        'circle-radius': 5.5,
+        'circle-stroke-color': mapColors.routeCasing,
+        'circle-stroke-width': 2,
+      },
     },
-  },
-  {
-    id: 'waypoint-labels',
-    type: 'symbol',
-    source: BUBBLE_SOURCE_ID,
-    filter: IS_WAYPOINT,
-    layout: {
-      'text-field': ['get', 'name'],
-      'text-size': 14,
-      'text-anchor': 'top',
-      'text-offset': [0, 0.7],
-      'text-max-width': 6,
-      'text-padding': 8,
+    {
+      id: `${source}-waypoint-labels`,
+      type: 'symbol',
+      source,
+      filter: IS_WAYPOINT,
+      layout: {
+        'text-field': ['get', 'name'],
+        'text-size': 14,
+        'text-anchor': 'top',
+        'text-offset': [0, 0.7],
+        'text-max-width': 6,
+        'text-padding': 8,
+      },
+      paint: {
+        'text-color': colors.text,
+        'text-halo-color': colors.panel,
+        'text-halo-width': 1.5,
+      },
     },
-    paint: {
-      'text-color': colors.text,
-      'text-halo-color': colors.panel,
-      'text-halo-width': 1.5,
-    },
-  },
-];
+  ];
+}
+
+const WAYPOINT_LAYERS = buildWaypointLayers(BUBBLE_SOURCE_ID);
 
 /** The three-layer route line coloured by level, its bubble dots and its waypoints. */
 export function buildRouteScene(
@@ -175,5 +180,17 @@ export function buildRouteScene(
       buildBubbleLayer(forecast),
     ],
     overlayLayers: WAYPOINT_LAYERS,
+  };
+}
+
+/** The waypoints of a plan that has no route line yet. */
+export function buildPlaceScene(places: Place[]): MapScene {
+  const features = places.map(place =>
+    createPointFeature(place, { name: getPlaceName(place.label) }),
+  );
+  return {
+    sources: { [PLACE_SOURCE_ID]: createGeoJsonSource(features) },
+    layers: [],
+    overlayLayers: buildWaypointLayers(PLACE_SOURCE_ID),
   };
 }

@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -12,7 +13,10 @@ import { RadarChip } from '../../../shared/components/RadarChip';
 import { RoundButton } from '../../../shared/components/RoundButton';
 import { usePosition } from '../../../shared/hooks/usePosition';
 import { useRadarLayer } from '../../../shared/hooks/useRadarLayer';
+import { mergeScenes } from '../../../shared/map/buildMapScene';
+import { buildPlaceScene } from '../../../shared/map/routeScene';
 import { spacing } from '../../../shared/theme';
+import { useAppStore } from '../../../store/StoresProvider';
 import { usePlannerCamera } from '../hooks/usePlannerCamera';
 
 /** Room around the route for pills above it, and for names, credits and buttons below it. */
@@ -69,6 +73,19 @@ export function PlannerMap({
   const [isRadarOn, setIsRadarOn] = useState(false);
   const [center, setCenter] = useState<LatLng | null>(null);
   const radar = useRadarLayer({ isOn: isRadarOn, center });
+  const origin = useAppStore('planner', plan => plan.origin);
+  const destination = useAppStore('planner', plan => plan.destination);
+  const endpoints = useMemo(
+    () => compact([origin, destination]),
+    [origin, destination],
+  );
+  const underlay = useMemo(
+    () =>
+      route
+        ? radar.scene
+        : mergeScenes(compact([radar.scene, buildPlaceScene(endpoints)])),
+    [route, radar.scene, endpoints],
+  );
   const { height } = useWindowDimensions();
   const padding = useMemo(
     () => getCameraPadding(height, topInset, bottomInset),
@@ -76,6 +93,7 @@ export function PlannerMap({
   );
   const { camera, holdCamera, recenter } = usePlannerCamera({
     route,
+    endpoints,
     focus: selection,
     padding,
   });
@@ -85,7 +103,7 @@ export function PlannerMap({
       <RouteMap
         route={route}
         forecast={forecast}
-        underlay={radar.scene}
+        underlay={underlay}
         camera={camera}
         position={position}
         labelledBubbles={forecast?.bubbles}
@@ -98,11 +116,7 @@ export function PlannerMap({
       <View style={[styles.overlay, { top: topInset, bottom: bottomInset }]}>
         <RadarChip view={radar.view} />
         <View style={styles.controls}>
-          <MapCredits
-            weatherCredit={
-              radar.credit && `${radar.credit}\n${t('common.credits.forecast')}`
-            }
-          />
+          <MapCredits weatherCredit={radar.credit} />
           <View style={styles.buttons}>
             <RoundButton
               label={t('planner.radar')}

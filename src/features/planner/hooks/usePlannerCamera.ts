@@ -1,4 +1,3 @@
-import { compact } from 'es-toolkit';
 import { useMemo, useState } from 'react';
 import type { DistanceRange } from '../../../domain/alert/types';
 import { getBounds } from '../../../domain/geo/measure';
@@ -19,6 +18,8 @@ const FOCUS_MARGIN_M = 60_000;
 
 interface PlannerCameraOptions {
   route: SampledRoute | null;
+  /** Shown while there is no `route`. Must be memoized. */
+  endpoints: LatLng[];
   /** The part of `route` to show, or null for all of it. Must be memoized. */
   focus: DistanceRange | null;
   /** Must be memoized. */
@@ -53,24 +54,23 @@ function fitPlaces(places: LatLng[], fallback: LatLng | null): CameraFactory {
 /** Fits the plan between the panels. After a map gesture it waits for a new subject or `recenter`. */
 export function usePlannerCamera({
   route,
+  endpoints,
   focus,
   padding,
 }: PlannerCameraOptions) {
   const { location } = useStores();
-  const origin = useAppStore('planner', plan => plan.origin);
-  const destination = useAppStore('planner', plan => plan.destination);
   const hasPosition = useAppStore('location', state => state.position !== null);
-  const isCenteredOnPosition = hasPosition && !origin && !destination;
+  const isCenteredOnPosition = hasPosition && endpoints.length === 0;
 
   const createCamera = useMemo(
     () =>
       route
         ? fitRoute(route, focus)
         : fitPlaces(
-            compact([origin, destination]),
+            endpoints,
             isCenteredOnPosition ? location.getState().position : null,
           ),
-    [route, focus, origin, destination, isCenteredOnPosition, location],
+    [route, focus, endpoints, isCenteredOnPosition, location],
   );
   const fittedCamera = useMemo(
     () => createCamera(padding),

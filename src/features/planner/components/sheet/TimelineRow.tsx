@@ -17,7 +17,7 @@ import {
   spacing,
 } from '../../../../shared/theme';
 
-const ETA_WIDTH = 64;
+const ETA_WIDTH = 68;
 
 interface TimelineRowProps {
   bubble: Bubble;
