@@ -41,8 +41,7 @@ export function NextRouteCard({ route, palette }: NextRouteCardProps) {
 
   const { forecast, isOutOfDate, isReading } = saved;
   const card = describeRouteCard(format, route, { ...saved, isOnline, now });
-  const { level, levelText, departureText } = card;
-  const noticeText = joinDetails(...card.notices);
+  const { level, levelText, departureText, notices } = card;
   const hazard = forecast?.summary.worstHazard;
   const headline =
     forecast && !isOutOfDate
@@ -56,7 +55,7 @@ export function NextRouteCard({ route, palette }: NextRouteCardProps) {
         departureText,
         levelText,
         headline,
-        noticeText,
+        ...notices,
       )}
       accessibilityHint={format.t('standby.openRouteHint')}
       onPress={() => navigation.navigate('Planner', { routeId: route.id })}
@@ -98,7 +97,13 @@ export function NextRouteCard({ route, palette }: NextRouteCardProps) {
           <View style={{ opacity: palette.graphicOpacity }}>
             <HazardStrip strip={card.strip} />
           </View>
-          {noticeText !== '' && <NoticeLine text={noticeText} />}
+          {notices.length > 0 && (
+            <View>
+              {notices.map(text => (
+                <NoticeLine key={text} text={text} />
+              ))}
+            </View>
+          )}
         </>
       )}
     </Touchable>
