@@ -1,9 +1,16 @@
-import type { ReactNode } from 'react';
+import { createContext, type ReactNode, useContext, useState } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../shared/components/Button';
 import { Screen } from '../shared/components/Screen';
 import { StatusMessage } from '../shared/components/StatusMessage';
+
+const HasRecoveredContext = createContext(false);
+
+/** True once the user has left the recovery screen, which remounts the children. */
+export function useHasRecovered(): boolean {
+  return useContext(HasRecoveredContext);
+}
 
 function RecoveryScreen({ resetErrorBoundary }: FallbackProps) {
   const { t } = useTranslation();
@@ -32,7 +39,13 @@ interface RecoveryBoundaryProps {
 
 /** Catches render errors. The stores live outside React, so they keep their state. */
 export function RecoveryBoundary({ children }: RecoveryBoundaryProps) {
+  const [hasRecovered, setHasRecovered] = useState(false);
   return (
-    <ErrorBoundary FallbackComponent={RecoveryScreen}>{children}</ErrorBoundary>
+    <ErrorBoundary
+      FallbackComponent={RecoveryScreen}
+      onReset={() => setHasRecovered(true)}
+    >
+      <HasRecoveredContext value={hasRecovered}>{children}</HasRecoveredContext>
+    </ErrorBoundary>
   );
 }

@@ -27,6 +27,8 @@ type HttpServices = Pick<
 interface HttpServicesOptions extends HttpClientOptions {
   /** Defaults to the system time. */
   clock?: Pick<Clock, 'getTime'>;
+  alertEndpoints?: typeof ALERT_ENDPOINTS;
+  radarEndpoints?: typeof RADAR_ENDPOINTS;
 }
 
 /** Imports no native library, so that the browser preview can use it too. */
@@ -34,6 +36,8 @@ export function createHttpServices(
   configuration: Configuration,
   {
     clock = { getTime: () => Date.now() },
+    alertEndpoints = ALERT_ENDPOINTS,
+    radarEndpoints = RADAR_ENDPOINTS,
     ...clientOptions
   }: HttpServicesOptions = {},
 ): HttpServices {
@@ -54,11 +58,11 @@ export function createHttpServices(
     alertFeed: createAlertFeed({
       httpClient,
       clock,
-      endpoints: ALERT_ENDPOINTS,
+      endpoints: alertEndpoints,
     }),
     radarSources: createRadarSources({
       httpClient,
-      endpoints: RADAR_ENDPOINTS,
+      endpoints: radarEndpoints,
       indexUrls: configuration.radarIndexUrls,
     }),
   };

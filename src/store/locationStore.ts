@@ -67,8 +67,10 @@ export function createLocationStore({
       ) {
         return null;
       }
+      const earlierPosition = get().position;
       const position = await location.getCurrentPosition().catch(() => null);
-      if (position) {
+      // Tracking can have delivered a newer position during the request.
+      if (position && get().position === earlierPosition) {
         set({ position });
       }
       return position;

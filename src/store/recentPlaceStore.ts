@@ -11,6 +11,7 @@ const MAX_PLACE_COUNT = 6;
 export interface RecentPlaceState {
   /** Most recent first. */
   places: Place[];
+  /** Rejects when the record cannot be read. */
   loadPlaces(): Promise<void>;
   addPlace(place: Place): Promise<void>;
 }
@@ -25,9 +26,10 @@ export function createRecentPlaceStore(
     places: [],
 
     async loadPlaces() {
-      const stored = await records
-        .readRecord(RECENT_PLACES_KEY, z.array(placeSchema))
-        .catch(() => null);
+      const stored = await records.readRecord(
+        RECENT_PLACES_KEY,
+        z.array(placeSchema),
+      );
       set({ places: stored ?? [] });
     },
 

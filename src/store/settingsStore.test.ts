@@ -23,7 +23,7 @@ test('settings survive a relaunch', async () => {
 
 test('a corrupt record is copied before it is replaced', async () => {
   const items = await startWithStoredSettings('{"vers');
-  expect(items.get('backup/settings')).toBe('{"vers');
+  expect(items.get('settings/backup')).toBe('{"vers');
 });
 
 test('a record of a newer format is never replaced', async () => {

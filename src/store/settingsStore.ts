@@ -24,7 +24,7 @@ const settingsSchema: z.ZodType<Settings> = z.object({
 });
 
 export interface SettingsState extends Settings {
-  /** Without a readable record the defaults apply, and onboarding runs. */
+  /** Rejects when the record cannot be read. The defaults then apply, and onboarding runs. */
   loadSettings(): Promise<void>;
   updateSettings(changes: Partial<Settings>): Promise<void>;
   /** Keeps `isPro`, which belongs to the store account. */
@@ -35,6 +35,7 @@ export type SettingsStore = StoreApi<SettingsState>;
 
 export function createSettingsStore(context: StoreContext): SettingsStore {
   const { records, services } = context;
+  let isLoaded = false;
 
   function getDefaults(): Omit<Settings, 'isPro'> {
     const { tempUnit, distUnit } = services.locale.getPreferences();
@@ -53,14 +54,16 @@ export function createSettingsStore(context: StoreContext): SettingsStore {
     isPro: false,
 
     async loadSettings() {
-      const stored = await records
-        .readRecord(SETTINGS_KEY, settingsSchema)
-        .catch(() => null);
-      set({ ...stored });
+      set({ ...(await records.readRecord(SETTINGS_KEY, settingsSchema)) });
+      isLoaded = true;
     },
 
     async updateSettings(changes) {
       set(changes);
+      // Only a new onboarding may replace a record that failed to load.
+      if (!isLoaded && !get().onboarded) {
+        return;
+      }
       const settings = settingsSchema.parse(get());
       await reportFailedWrite(
         context,

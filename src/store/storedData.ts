@@ -18,19 +18,32 @@ export async function loadStoredData(stores: Stores): Promise<void> {
   billing.getState().loadEntitlement();
 }
 
+/** Empties the stores that hold settings, places or coordinates, other than routes. */
+function clearMemory(stores: Stores): void {
+  stores.planner.getState().startNewPlan();
+  stores.trip.getState().dismissArrival();
+  stores.settings.getState().resetSettings();
+  stores.recentPlaces.setState({ places: [] });
+  stores.location.setState({ position: null });
+  stores.forecasts.setState({ cache: new Map() });
+  stores.alerts.setState({ entries: new Map() });
+}
+
 /** Ends the trip, removes every record and returns to onboarding. */
 export async function deleteStoredData(stores: Stores): Promise<void> {
-  const { records, settings, routes, recentPlaces, planner, trip } = stores;
+  const { records, settings, routes, recentPlaces, trip } = stores;
   try {
     await trip.getState().endActiveTrip();
-    await records.removeRecords(await records.listKeys(''));
-    planner.getState().startNewPlan();
-    settings.getState().resetSettings();
+    await routes.getState().deleteAllRoutes();
+    // Before the records, so that no later write can store the old values again.
+    clearMemory(stores);
+    await records.removeAllRecords();
   } catch {
     stores.notices.getState().showError(stores.t('common.deleteFailed'));
+    await Promise.allSettled([
+      settings.getState().loadSettings(),
+      routes.getState().loadRoutes(),
+      recentPlaces.getState().loadPlaces(),
+    ]);
   }
-  await Promise.allSettled([
-    routes.getState().loadRoutes(),
-    recentPlaces.getState().loadPlaces(),
-  ]);
 }

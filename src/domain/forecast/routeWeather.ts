@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { compact, unionBy } from 'es-toolkit';
 import type { RouteAlerts } from '../alert/types';
 import type { LatLng } from '../geo/types';
 import type { BubblePoint } from '../route/types';
@@ -34,6 +34,34 @@ export function mergeRecords(records: ForecastRecord[]): ForecastRecord[] {
     );
 }
 
+/** An `earlier` record with a later `fetchedAt` was fetched before the clock was set back. */
+function addEarlierRecords(
+  current: ForecastRecord[],
+  earlier: ForecastRecord[],
+): ForecastRecord[] {
+  const latestFetchedAt = current[0]?.fetchedAt ?? Infinity;
+  return mergeRecords([
+    ...current,
+    ...earlier.filter(record => record.fetchedAt <= latestFetchedAt),
+  ]);
+}
+
+/** Only a complete check shows that an earlier alert has ended. */
+function mergeAlerts(current: RouteAlerts, earlier: RouteAlerts): RouteAlerts {
+  if (current.status === 'checked') {
+    return current;
+  }
+  if (current.checkedAt === null) {
+    return { ...earlier, status: current.status };
+  }
+  const crossings = unionBy(
+    current.crossings,
+    earlier.crossings,
+    ({ alert }) => alert.id,
+  );
+  return { ...current, crossings };
+}
+
 /** Adds what `earlier` knows to `current`. Both must describe the same path. */
 export function mergeRouteWeather(
   current: RouteWeather,
@@ -49,15 +77,12 @@ export function mergeRouteWeather(
     points: current.points,
     forecasts: current.forecasts.map((forecast, index) => ({
       missingState: forecast.missingState,
-      records: mergeRecords([
-        ...forecast.records,
-        ...(earlierRecords.get(getCoordinateKey(current.points[index])) ?? []),
-      ]),
+      records: addEarlierRecords(
+        forecast.records,
+        earlierRecords.get(getCoordinateKey(current.points[index])) ?? [],
+      ),
     })),
-    alerts:
-      current.alerts.checkedAt === null
-        ? { ...earlier.alerts, status: current.alerts.status }
-        : current.alerts,
+    alerts: mergeAlerts(current.alerts, earlier.alerts),
   };
 }
 

@@ -1,11 +1,12 @@
 import { type EpochMs, HOUR_MS } from '../time/units';
 import {
+  getEta,
   listMissingForecasts,
   mergeRouteWeather,
   type RouteWeather,
   trimRouteWeather,
 } from './routeWeather';
-import { isExpired } from './series';
+import { findRecord, isExpired } from './series';
 
 /** A saved forecast also serves departures up to this much later than its own. */
 export const SAVED_FORECAST_SPAN_MS = 12 * HOUR_MS;
@@ -41,10 +42,12 @@ export function updateSavedForecast(
 
 /** True when the forecast of any point is too old to count as live. */
 export function isSavedForecastExpired(
-  { weather }: SavedForecast,
+  { weather, departure }: SavedForecast,
   now: EpochMs,
 ): boolean {
-  return weather.forecasts.some(
-    ({ records }) => records.length > 0 && isExpired(records[0].fetchedAt, now),
-  );
+  return weather.forecasts.some((forecast, index) => {
+    const eta = getEta(weather.points[index], departure);
+    const record = findRecord(forecast, eta) ?? forecast.records.at(0);
+    return record !== undefined && isExpired(record.fetchedAt, now);
+  });
 }

@@ -16,6 +16,9 @@ import {
 /** A live forecast older than this is unavailable. */
 export const MAX_FORECAST_AGE_MS = 60 * MINUTE_MS;
 
+/** `now` can lag a fetch, because screens pass the start of the current minute. */
+const MAX_CLOCK_LAG_MS = 5 * MINUTE_MS;
+
 export const NO_MEASUREMENTS: Measurements = {
   tempC: null,
   precipMmH: null,
@@ -28,8 +31,13 @@ export const NO_MEASUREMENTS: Measurements = {
   isDay: null,
 };
 
+/** Infinite when `fetchedAt` is in the future: the clock was set back, so the age is unknown. */
+export function getAgeMs(fetchedAt: EpochMs, now: EpochMs): number {
+  return fetchedAt > now + MAX_CLOCK_LAG_MS ? Infinity : now - fetchedAt;
+}
+
 export function isExpired(fetchedAt: EpochMs, now: EpochMs): boolean {
-  return now - fetchedAt > MAX_FORECAST_AGE_MS;
+  return getAgeMs(fetchedAt, now) > MAX_FORECAST_AGE_MS;
 }
 
 export function containsRange(outer: TimeRange, inner: TimeRange): boolean {

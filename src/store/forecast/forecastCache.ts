@@ -1,6 +1,10 @@
 import type { ForecastNeed } from '../../domain/forecast/needs';
 import { mergeRecords } from '../../domain/forecast/routeWeather';
-import { containsRange, isExpired } from '../../domain/forecast/series';
+import {
+  containsRange,
+  getAgeMs,
+  isExpired,
+} from '../../domain/forecast/series';
 import type { ForecastRecord } from '../../domain/forecast/types';
 import { type EpochMs, MINUTE_MS, SECOND_MS } from '../../domain/time/units';
 import type {
@@ -42,7 +46,8 @@ export function isNeedMet(
   }
   return records.some(
     ({ range, fetchedAt }) =>
-      now - fetchedAt < need.maxAgeMs && containsRange(range, need.range),
+      getAgeMs(fetchedAt, now) < need.maxAgeMs &&
+      containsRange(range, need.range),
   );
 }
 

@@ -153,6 +153,13 @@ export function createForecastStore({
       processQueue();
     }
   });
+  device.subscribe(({ currentMinute }, previous) => {
+    // After the clock is set back, every retry time is too far in the future.
+    if (currentMinute < previous.currentMinute) {
+      store.setState({ blockedUntil: null });
+      store.getState().retryForecasts();
+    }
+  });
   subscribeToFlag(device, 'isOnline', store.getState().retryForecasts);
   return store;
 }

@@ -87,5 +87,10 @@ export function createRouteRecords(records: RecordStorage) {
       await records.removeRecords([ROUTE_PREFIX + id]);
       await removeData(`${DATA_PREFIX}${id}/`, () => false);
     },
+
+    async removeAllRoutes(): Promise<void> {
+      await records.removeRecords(await records.listKeys(ROUTE_PREFIX));
+      await removeData(DATA_PREFIX, () => false);
+    },
   };
 }

@@ -1,4 +1,4 @@
-import { Mutex, omit } from 'es-toolkit';
+import { omit } from 'es-toolkit';
 import uuid from 'react-native-uuid';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { computeRouteForecast } from '../../domain/forecast/routeForecast';
@@ -10,6 +10,7 @@ import {
 import type { Route, SampledRoute, TripDay } from '../../domain/route/types';
 import type { EpochMs } from '../../domain/time/units';
 import type { SettingsStore } from '../settingsStore';
+import { createWriteQueue } from '../storage/createWriteQueue';
 import { reportFailedWrite, type StoreContext } from '../StoreContext';
 import { createRouteRecords } from './routeRecords';
 
@@ -39,6 +40,8 @@ export interface RouteState {
   saveForecast(route: Route, forecast: SavedForecast): Promise<void>;
   renameRoute(id: string, name: string): Promise<boolean>;
   deleteRoute(id: string): Promise<void>;
+  /** Includes a route whose save is in flight. Rejects when a removal fails. */
+  deleteAllRoutes(): Promise<void>;
 }
 
 export type RouteStore = StoreApi<RouteState>;
@@ -62,14 +65,9 @@ export function createRouteStore(
 ): RouteStore {
   const { services, notices, t } = context;
   const routeRecords = createRouteRecords(context.records);
-  const writeLock = new Mutex();
+  // One write at a time, so that none acts on a route that another is changing.
+  const enqueueWrite = createWriteQueue();
   const getRoute = (id: string | null) => findRoute(store.getState(), id);
-
-  /** Runs writes one at a time, so that none acts on a route that another is changing. */
-  async function runExclusively<Result>(write: () => Promise<Result>) {
-    await writeLock.acquire();
-    return write().finally(() => writeLock.release());
-  }
 
   function getWorstLevel(forecast: SavedForecast): Route['lastWorstLevel'] {
     const { vehicleType } = settings.getState();
@@ -146,6 +144,14 @@ export function createRouteStore(
     }
   }
 
+  async function deleteRoute(id: string): Promise<void> {
+    await routeRecords.removeRoute(id);
+    store.setState(({ routes, savedForecasts }) => ({
+      routes: routes.filter(route => route.id !== id),
+      savedForecasts: omit(savedForecasts, [id]),
+    }));
+  }
+
   const store = createStore<RouteState>((set, get) => ({
     routes: [],
     savedForecasts: {},
@@ -159,38 +165,42 @@ export function createRouteStore(
     async loadSavedForecast(route) {
       if (get().savedForecasts[route.id] === undefined) {
         const stored = await routeRecords.readForecast(route);
-        // A save during the read has put a newer forecast.
-        putForecast(route.id, get().savedForecasts[route.id] ?? stored);
+        // During the read, the route can have been deleted or saved again.
+        if (getRoute(route.id)) {
+          putForecast(route.id, get().savedForecasts[route.id] ?? stored);
+        }
       }
       return get().savedForecasts[route.id] ?? null;
     },
 
     loadSampledRoute: routeRecords.readSampledRoute,
 
-    saveRoute: draft => runExclusively(() => saveRoute(draft)),
+    saveRoute: draft => enqueueWrite(() => saveRoute(draft)),
 
     async saveForecast(route, forecast) {
-      const write = runExclusively(() => saveForecast(route, forecast));
+      const write = enqueueWrite(() => saveForecast(route, forecast));
       await reportFailedWrite(context, write);
     },
 
     renameRoute: (id, name) =>
       reportFailedWrite(
         context,
-        runExclusively(() => renameRoute(id, name)),
+        enqueueWrite(() => renameRoute(id, name)),
       ),
 
     async deleteRoute(id) {
       try {
-        await runExclusively(() => routeRecords.removeRoute(id));
-        set(({ routes, savedForecasts }) => ({
-          routes: routes.filter(route => route.id !== id),
-          savedForecasts: omit(savedForecasts, [id]),
-        }));
+        await enqueueWrite(() => deleteRoute(id));
       } catch {
         notices.getState().showError(t('common.deleteFailed'));
       }
     },
+
+    deleteAllRoutes: () =>
+      enqueueWrite(async () => {
+        await routeRecords.removeAllRoutes();
+        set({ routes: [], savedForecasts: {}, unreadableCount: 0 });
+      }),
   }));
   return store;
 }

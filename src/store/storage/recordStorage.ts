@@ -1,9 +1,9 @@
 import { attempt } from 'es-toolkit';
 import { z } from 'zod';
 import type { KeyValueStorage } from '../../services/storage/KeyValueStorage';
+import { createWriteQueue } from './createWriteQueue';
 
 const FORMAT_VERSION = 1;
-const BACKUP_PREFIX = 'backup/';
 
 const envelopeSchema = z.object({ version: z.number(), data: z.unknown() });
 
@@ -15,17 +15,19 @@ export class UnreadableRecordError extends Error {
   }
 }
 
-/** Versioned, validated JSON records, one per key. */
+/** Versioned, validated JSON records, one per key. Writes and removals apply in call order. */
 export interface RecordStorage {
   listKeys(prefix: string): Promise<string[]>;
   /** Resolves with null for an absent key. Rejects when the record cannot be read. */
   readRecord<Data>(key: string, schema: z.ZodType<Data>): Promise<Data | null>;
   /**
    * Never destroys a record that failed to read: a corrupt one is first copied
-   * to `backup/<key>`, and one of a newer format makes the write reject.
+   * to `<key>/backup`, and one of a newer format makes the write reject.
    */
   writeRecord(key: string, data: unknown): Promise<void>;
   removeRecords(keys: string[]): Promise<void>;
+  /** Includes the records of writes in flight. */
+  removeAllRecords(): Promise<void>;
 }
 
 export function createRecordStorage(storage: KeyValueStorage): RecordStorage {
@@ -33,6 +35,27 @@ export function createRecordStorage(storage: KeyValueStorage): RecordStorage {
     string,
     { text: string; version: number }
   >();
+  const enqueueWrite = createWriteQueue();
+
+  async function writeRecord(key: string, data: unknown): Promise<void> {
+    const unreadable = unreadableRecords.get(key);
+    if (unreadable) {
+      if (unreadable.version > FORMAT_VERSION) {
+        throw new UnreadableRecordError(key);
+      }
+      await storage.writeItem(`${key}/backup`, unreadable.text);
+      unreadableRecords.delete(key);
+    }
+    const text = JSON.stringify({ version: FORMAT_VERSION, data });
+    await storage.writeItem(key, text);
+  }
+
+  async function removeRecords(keys: string[]): Promise<void> {
+    for (const key of keys) {
+      await storage.removeItem(key);
+      unreadableRecords.delete(key);
+    }
+  }
 
   return {
     async listKeys(prefix) {
@@ -55,24 +78,11 @@ export function createRecordStorage(storage: KeyValueStorage): RecordStorage {
       return result.data;
     },
 
-    async writeRecord(key, data) {
-      const unreadable = unreadableRecords.get(key);
-      if (unreadable) {
-        if (unreadable.version > FORMAT_VERSION) {
-          throw new UnreadableRecordError(key);
-        }
-        await storage.writeItem(BACKUP_PREFIX + key, unreadable.text);
-        unreadableRecords.delete(key);
-      }
-      const text = JSON.stringify({ version: FORMAT_VERSION, data });
-      await storage.writeItem(key, text);
-    },
+    writeRecord: (key, data) => enqueueWrite(() => writeRecord(key, data)),
 
-    async removeRecords(keys) {
-      for (const key of keys) {
-        await storage.removeItem(key);
-        unreadableRecords.delete(key);
-      }
-    },
+    removeRecords: keys => enqueueWrite(() => removeRecords(keys)),
+
+    removeAllRecords: () =>
+      enqueueWrite(async () => removeRecords(await storage.listKeys())),
   };
 }
