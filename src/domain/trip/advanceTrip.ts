@@ -51,7 +51,7 @@ export interface TripEngineState {
   notifiedFaults: TripFault[];
 }
 
-export interface TripInput {
+interface TripInput {
   now: EpochMs;
   /** Null on a clock tick. */
   position: Position | null;

@@ -24,7 +24,7 @@ export interface IndexedRoute extends SampledRoute {
 }
 
 /** A projection of a point onto one segment of the route. */
-export interface RouteMatch {
+interface RouteMatch {
   /** From the origin, along the route. */
   distanceM: number;
   /** From the point to the route line. */

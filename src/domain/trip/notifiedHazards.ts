@@ -20,7 +20,7 @@ export interface NotifiedHazard extends DistanceRange {
   level: Level;
 }
 
-export function getHazardKey({ kind, alert }: HazardSection): string {
+function getHazardKey({ kind, alert }: HazardSection): string {
   return alert ? `alert:${alert.event}` : kind;
 }
 

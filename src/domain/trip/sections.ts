@@ -13,7 +13,7 @@ import type { HazardAhead, HazardSection } from './types';
 const OFFSET_TOLERANCE_S = 1;
 
 /** The driver's location on the route, by distance and by routed time. */
-export interface RouteLocation {
+interface RouteLocation {
   distanceM: number;
   offsetS: number;
 }

@@ -14,7 +14,7 @@ import { listSummaryNotices } from './summaryTexts';
 const MIN_SHOWN_DISTANCE_M = 100;
 const NEAR_HAZARD_S = MAX_LEAD_MINUTES * MINUTE_S;
 
-export interface TripHeadline {
+interface TripHeadline {
   level: DisplayLevel;
   icon: SurfaceIcon;
   /** "Crosswind", "No hazards ahead" or "Weather unavailable" */
