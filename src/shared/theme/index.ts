@@ -166,5 +166,10 @@ export const surfaces = {
     borderTopRightRadius: radii.lg,
     marginHorizontal: -sizes.outline,
   },
+  /** Fades the map's labels behind text that is drawn over them. */
+  mapBackdrop: {
+    backgroundColor: '#12142ae0',
+    boxShadow: '0 0 8px 8px #12142ae0',
+  },
   glow: { boxShadow: '0 0 16px #00bfff59' },
 } as const satisfies Record<string, ViewStyle>;

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { colors, sizes, spacing } from '../../theme';
+import { colors, sizes, surfaces } from '../../theme';
 import { AppText } from '../AppText';
 import { Touchable } from '../Touchable';
 
@@ -42,5 +42,5 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     minHeight: sizes.touchTarget,
   },
-  text: { textShadowColor: colors.panel, textShadowRadius: spacing.xs },
+  text: { ...surfaces.mapBackdrop, alignSelf: 'flex-start' },
 });

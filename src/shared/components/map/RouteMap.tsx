@@ -18,6 +18,7 @@ import { BUBBLE_SOURCE_ID } from '../../map/routeScene';
 import { selectLabelledBubbles } from '../../map/selectLabelledBubbles';
 import { BubblePill } from './BubblePill';
 import { PositionMarker } from './PositionMarker';
+import { StatusBarBackdrop } from './StatusBarBackdrop';
 
 interface RouteMapProps extends MapContent {
   /** Applied whenever it is a different object, so memoize it. */
@@ -139,6 +140,7 @@ export function RouteMap({
           onViewportChange?.(nextViewport);
         }}
       />
+      {isInteractive && <StatusBarBackdrop />}
     </View>
   );
 }
