@@ -15,7 +15,7 @@ import { usePosition } from '../../../shared/hooks/usePosition';
 import { useRadarLayer } from '../../../shared/hooks/useRadarLayer';
 import { mergeScenes } from '../../../shared/map/buildMapScene';
 import { buildPlaceScene } from '../../../shared/map/routeScene';
-import { spacing } from '../../../shared/theme';
+import { sizes, spacing } from '../../../shared/theme';
 import { useAppStore } from '../../../store/StoresProvider';
 import { usePlannerCamera } from '../hooks/usePlannerCamera';
 
@@ -23,6 +23,7 @@ import { usePlannerCamera } from '../hooks/usePlannerCamera';
 const ROUTE_MARGIN = { top: 46, side: 44, bottom: 76 };
 /** The vertical margins shrink to this share of the map between the panels. */
 const MAX_MARGIN_RATIO = 0.6;
+const BUTTON_ROW_WIDTH = 2 * sizes.touchTarget + spacing.sm + spacing.md;
 
 function getCameraPadding(
   mapHeight: number,
@@ -37,7 +38,8 @@ function getCameraPadding(
   );
   return {
     top: topInset + top * scale,
-    right: side,
+    // A reduced bottom margin does not clear the buttons, so the route keeps left of them.
+    right: scale < 1 ? BUTTON_ROW_WIDTH : side,
     bottom: bottomInset + bottom * scale,
     left: side,
   };

@@ -87,7 +87,7 @@ export function PlaceSearch({
 // `closed`, `fields` and `list` undo the library's default styles.
 const styles = StyleSheet.create({
   open: { flex: 1 },
-  closed: { flex: -1 },
+  closed: { flex: undefined },
   fields: { borderWidth: 0 },
   list: {
     position: 'relative',

@@ -7,8 +7,9 @@ import { SummaryNotices } from '../../../../shared/components/SummaryNotices';
 import { describeOffline } from '../../../../shared/format/summaryTexts';
 import { useFormatter } from '../../../../shared/hooks/useFormatter';
 import { useNow } from '../../../../shared/hooks/useNow';
+import { useWeatherRetry } from '../../../../shared/hooks/useWeatherRetry';
 import { colors, levelColors, spacing } from '../../../../shared/theme';
-import { useAppStore, useStores } from '../../../../store/StoresProvider';
+import { useAppStore } from '../../../../store/StoresProvider';
 import { MISSING_DATA_ICONS } from '../../missingDataIcons';
 
 interface ForecastNoticesProps {
@@ -24,7 +25,7 @@ export function ForecastNotices({
   const format = useFormatter();
   const { t } = format;
   const now = useNow();
-  const { forecasts, alerts } = useStores();
+  const retryWeather = useWeatherRetry();
   const isOnline = useAppStore('device', state => state.isOnline);
   const canRetry =
     isOnline &&
@@ -66,15 +67,7 @@ export function ForecastNotices({
           />
         )}
       </View>
-      {canRetry && (
-        <Chip
-          text={t('common.tryAgain')}
-          onPress={() => {
-            forecasts.getState().retryForecasts();
-            alerts.getState().retryAlerts();
-          }}
-        />
-      )}
+      {canRetry && <Chip text={t('common.tryAgain')} onPress={retryWeather} />}
     </View>
   );
 }
