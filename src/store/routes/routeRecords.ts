@@ -39,17 +39,24 @@ export function createRouteRecords(records: RecordStorage) {
   const writeForecast = (route: Route, forecast: SavedForecast) =>
     writeSavedForecast(records, `${getDataPrefix(route)}forecast`, forecast);
 
+  /** A record whose id is not that of its key could never be updated or deleted. */
+  async function readRoute(key: string): Promise<Route> {
+    const route = await records.readRecord(key, routeSchema);
+    if (!route || ROUTE_PREFIX + route.id !== key) {
+      throw new UnreadableRecordError(key);
+    }
+    return route;
+  }
+
   return {
     writeRoute,
     writeForecast,
 
     async readRoutes(): Promise<{ routes: Route[]; unreadableCount: number }> {
       const keys = await records.listKeys(ROUTE_PREFIX);
-      const results = await Promise.allSettled(
-        keys.map(key => records.readRecord(key, routeSchema)),
-      );
+      const results = await Promise.allSettled(keys.map(readRoute));
       const routes = results.flatMap(result =>
-        result.status === 'fulfilled' ? result.value ?? [] : [],
+        result.status === 'fulfilled' ? result.value : [],
       );
       const ids = new Set(keys.map(key => key.slice(ROUTE_PREFIX.length)));
       await removeData(DATA_PREFIX, key => ids.has(key.split('/')[1]));

@@ -2,15 +2,23 @@ import { range } from 'es-toolkit';
 import { z } from 'zod';
 import { roundDurationS } from '../../domain/route/measurePath';
 import type { RoutePath } from '../../domain/route/types';
+import { HOUR_S } from '../../domain/time/units';
 import { type RecordStorage, UnreadableRecordError } from './recordStorage';
 import { createLongArraySchema, encodeLine, lineSchema } from './schemas';
 
 /** Keeps each record below Android's limit of 2 MB a row. */
 const VERTICES_PER_PART = 50_000;
 
+// Far above any real route. A corrupt value above them would exhaust the memory.
+const MAX_PART_COUNT = 1000;
+const MAX_SEGMENT_DURATION_S = 240 * HOUR_S;
+
+const isAscending = (values: number[]) =>
+  values.every((value, index) => value >= (values[index - 1] ?? 0));
+
 const headerSchema = z.object({
-  partCount: z.number().int().min(1),
-  legEndIndexes: z.array(z.number()).min(1),
+  partCount: z.int().min(1).max(MAX_PART_COUNT),
+  legEndIndexes: z.array(z.int()).min(1).refine(isAscending),
   roads: z.array(z.object({ startIndex: z.number(), name: z.string() })),
   distanceM: z.number(),
   durationS: z.number(),
@@ -19,7 +27,10 @@ const headerSchema = z.object({
 
 const partSchema = z.object({
   geometry: lineSchema,
-  segmentDurationsS: createLongArraySchema(item => typeof item === 'number'),
+  segmentDurationsS: createLongArraySchema(
+    (item): item is number =>
+      typeof item === 'number' && item >= 0 && item <= MAX_SEGMENT_DURATION_S,
+  ),
 });
 
 /** Writes `path` to `key` and its vertices to `key/0`, `key/1` and so on. */
