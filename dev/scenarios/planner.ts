@@ -13,6 +13,13 @@ const EXPAND_SHEET = [
 ];
 const OPEN_ORIGIN_DETAIL = [...EXPAND_SHEET, { press: /^\d.* · Denver/ }];
 
+/** The `scrollTo` step centres its element, which also scrolls the sheet's frame. */
+function scrollToTimeline() {
+  document
+    .querySelector('[aria-label*=" · Mile 140 · "]')
+    ?.scrollIntoView({ block: 'nearest' });
+}
+
 async function openEmptyPlanner(context: PreviewContext) {
   await finishOnboarding(context);
   context.navigation.navigate('Planner');
@@ -145,7 +152,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'planner-timeline',
     setUpApp: openPlannedRoute,
-    steps: [...EXPAND_SHEET, { scrollTo: /^\d.* · Mile 6\d / }],
+    steps: [...EXPAND_SHEET, scrollToTimeline],
   },
   {
     name: 'planner-bubble',
