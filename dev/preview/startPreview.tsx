@@ -13,6 +13,7 @@ declare global {
   interface Window {
     /** For browser tests and the developer console. */
     preview: PreviewContext;
+    waitUntilSettled: typeof waitUntilSettled;
   }
 }
 
@@ -36,6 +37,7 @@ async function launchApp() {
   }
   const context = { services: fakes, stores, navigation, simulator };
   window.preview = context;
+  window.waitUntilSettled = waitUntilSettled;
 
   setLandscape(scenario?.isLandscape ?? false);
   const appElement = document.createElement('div');
