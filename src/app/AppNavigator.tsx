@@ -27,6 +27,7 @@ import { TripDaysScreen } from '../features/tripDays/screens/TripDaysScreen';
 import { LINK_PREFIX, type RootStackParams } from '../shared/navigation';
 import { colors } from '../shared/theme';
 import { useAppStore } from '../store/StoresProvider';
+import { useHasRecovered } from './RecoveryBoundary';
 
 const Stack = createNativeStackNavigator<RootStackParams>();
 
@@ -49,6 +50,9 @@ const LINKING: LinkingOptions<RootStackParams> = {
   },
 };
 
+/** It overrides the launch link, which can name the screen that failed. */
+const RECOVERY_STATE = { routes: [{ name: 'Routes' }] };
+
 const ANY_ORIENTATION = { orientation: 'default' } as const;
 
 interface AppNavigatorProps {
@@ -57,12 +61,14 @@ interface AppNavigatorProps {
 
 export function AppNavigator({ navigation }: AppNavigatorProps) {
   const isOnboarded = useAppStore('settings', state => state.onboarded);
+  const hasRecovered = useHasRecovered();
   const animation = useReducedMotion() ? 'fade' : 'default';
   return (
     <NavigationContainer
       ref={navigation}
       theme={NAVIGATION_THEME}
       linking={LINKING}
+      initialState={hasRecovered ? RECOVERY_STATE : undefined}
       documentTitle={{ enabled: false }}
     >
       <Stack.Navigator

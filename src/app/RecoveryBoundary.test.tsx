@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { createFakeServices } from '../../dev/fakes/createFakeServices';
 import { pressControl, renderApp, startApp } from '../../test/renderApp';
 import { saveRoute } from '../../test/saveRoute';
@@ -9,9 +10,14 @@ function FailingMap() {
 }
 
 /** Launches with one saved route, and a map that fails every screen that shows it. */
-async function launchWithFailingMap() {
+async function launchWithFailingMap({ isOpenedByLink = false } = {}) {
   const { services, stores } = await startApp();
-  await saveRoute(stores);
+  const id = await saveRoute(stores);
+  if (isOpenedByLink) {
+    jest
+      .spyOn(Linking, 'getInitialURL')
+      .mockResolvedValue(`milecast://route/${id}`);
+  }
   return renderApp({
     services: createFakeServices({
       storage: services.storage,
@@ -22,6 +28,7 @@ async function launchWithFailingMap() {
 
 // React logs each error that a boundary catches.
 beforeEach(() => jest.spyOn(console, 'error').mockImplementation(() => {}));
+afterEach(() => jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(null));
 
 test('a render error shows the recovery screen', async () => {
   await launchWithFailingMap();
@@ -47,4 +54,13 @@ test('a trip keeps tracking behind the recovery screen', async () => {
 
   expect(app.stores.trip.getState().activeTrip).not.toBeNull();
   expect(app.services.location.mode).toBe('trip');
+});
+
+test('its button does not reopen the link that launched the app', async () => {
+  await launchWithFailingMap({ isOpenedByLink: true });
+
+  await pressControl('Back to Routes');
+
+  expect(screen.queryByText('Something went wrong')).toBeNull();
+  expect(screen.getByText('Plan a route')).toBeOnTheScreen();
 });

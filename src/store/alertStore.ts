@@ -6,7 +6,7 @@ import type { SampledRoute } from '../domain/route/types';
 import { type EpochMs, MINUTE_MS } from '../domain/time/units';
 import { ServiceError } from '../services/ServiceError';
 import type { Unsubscribe } from '../services/Unsubscribe';
-import { subscribeToFlag } from './deviceStore';
+import { subscribeToClockSetBack, subscribeToFlag } from './deviceStore';
 import type { StoreContext } from './StoreContext';
 
 const DEFAULT_INTERVAL_MS = 5 * MINUTE_MS;
@@ -139,6 +139,12 @@ export function createAlertStore({
   }));
 
   clock.subscribeToTicks(() => watches.forEach(checkIfDue));
+  subscribeToClockSetBack(device, () => {
+    const dueEntries = [...store.getState().entries].map(
+      ([key, entry]): [string, AlertEntry] => [key, { ...entry, retryAt: 0 }],
+    );
+    store.setState({ entries: new Map(dueEntries) });
+  });
   subscribeToFlag(device, 'isOnline', store.getState().retryAlerts);
   return store;
 }

@@ -36,6 +36,18 @@ export function createDeviceStore({
   return store;
 }
 
+/** Calls `listener` each time the clock is set back, which leaves every due time too late. */
+export function subscribeToClockSetBack(
+  device: DeviceStore,
+  listener: () => void,
+): () => void {
+  return device.subscribe((state, previous) => {
+    if (state.currentMinute < previous.currentMinute) {
+      listener();
+    }
+  });
+}
+
 /** Calls `listener` each time `flag` becomes true. */
 export function subscribeToFlag(
   device: DeviceStore,

@@ -6,7 +6,7 @@ import {
   readWeatherSources,
   selectRouteWeather,
 } from '../../src/store/routeWeather';
-import { buildForecast, buildRoute, NOW } from '../builders';
+import { buildAlert, buildForecast, buildRoute, NOW } from '../builders';
 import { flushPromises, startApp } from '../renderApp';
 import { saveRoute } from '../saveRoute';
 
@@ -79,6 +79,20 @@ describe.each([
     app.forecastSource.setWeather(() => ({ precipMmH: 20 }));
     await app.clock.changeTime(changeMs);
     expect(app.getSavedSummary().worstLevel).toBe('danger');
+  });
+
+  test('the earlier alert check does not count', async () => {
+    const app = await watchSavedRoute();
+    app.alertFeed.setDelay(Infinity);
+    await app.clock.changeTime(changeMs);
+    expect(app.getLiveSummary().alertCheckState).toBe('notChecked');
+  });
+
+  test('alerts are checked again', async () => {
+    const app = await watchSavedRoute();
+    app.alertFeed.setAlerts([buildAlert()]);
+    await app.clock.changeTime(changeMs);
+    expect(app.getLiveSummary().worstLevel).toBe('danger');
   });
 
   test('an earlier backoff does not delay the retry', async () => {

@@ -1,3 +1,4 @@
+import { getAgeMs } from '../forecast/series';
 import type { Level } from '../hazard/types';
 import { getDistanceAtOffset, getOffsetAtDistance } from '../route/schedule';
 import type { BubblePoint } from '../route/types';
@@ -113,7 +114,8 @@ export function getAlertCheckState(
   if (status === 'loading') {
     return 'checking';
   }
-  const isRecent = checkedAt !== null && now - checkedAt <= MAX_CHECK_AGE_MS;
+  const isRecent =
+    checkedAt !== null && getAgeMs(checkedAt, now) <= MAX_CHECK_AGE_MS;
   if (status !== 'checked' || !isRecent) {
     return 'notChecked';
   }

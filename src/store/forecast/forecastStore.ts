@@ -4,7 +4,7 @@ import { getCoordinateKey } from '../../domain/forecast/routeWeather';
 import { type EpochMs, MINUTE_MS, SECOND_MS } from '../../domain/time/units';
 import { ServiceError } from '../../services/ServiceError';
 import type { Unsubscribe } from '../../services/Unsubscribe';
-import { subscribeToFlag } from '../deviceStore';
+import { subscribeToClockSetBack, subscribeToFlag } from '../deviceStore';
 import type { StoreContext } from '../StoreContext';
 import { createRateLimiter } from './createRateLimiter';
 import {
@@ -153,12 +153,9 @@ export function createForecastStore({
       processQueue();
     }
   });
-  device.subscribe(({ currentMinute }, previous) => {
-    // After the clock is set back, every retry time is too far in the future.
-    if (currentMinute < previous.currentMinute) {
-      store.setState({ blockedUntil: null });
-      store.getState().retryForecasts();
-    }
+  subscribeToClockSetBack(device, () => {
+    store.setState({ blockedUntil: null });
+    store.getState().retryForecasts();
   });
   subscribeToFlag(device, 'isOnline', store.getState().retryForecasts);
   return store;

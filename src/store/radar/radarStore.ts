@@ -13,6 +13,7 @@ import { type EpochMs, MINUTE_MS } from '../../domain/time/units';
 import type { RadarSource } from '../../services/radar/RadarSource';
 import type { Unsubscribe } from '../../services/Unsubscribe';
 import type { CoreStores } from '../createCoreStores';
+import { subscribeToClockSetBack } from '../deviceStore';
 import { fetchWithFailover, listCandidateSources } from './failover';
 
 const REFRESH_INTERVAL_MS = 5 * MINUTE_MS;
@@ -194,6 +195,7 @@ export function createRadarStore({
   }));
 
   clock.subscribeToTicks(loadWatchedViews);
+  subscribeToClockSetBack(device, () => loads.clear());
   settings.subscribe(loadWatchedViews);
   device.subscribe(({ isOnline }, previous) => {
     if (isOnline !== previous.isOnline) {
