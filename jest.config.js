@@ -13,7 +13,11 @@ module.exports = {
   resolver: 'react-native-reanimated/jest/resolver',
   roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],
   testMatch: ['**/*.test.{ts,tsx}'],
-  testTimeout: 30_000,
+  // React Native loads its components lazily, so with a cold cache the first
+  // test of a file also waits for Babel.
+  testTimeout: 180_000,
+  // Debounces, animations and `waitFor` then do not depend on the machine's speed.
+  fakeTimers: { enableGlobally: true, doNotFake: ['nextTick', 'setImmediate'] },
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/setupJest.ts'],
   moduleNameMapper: {

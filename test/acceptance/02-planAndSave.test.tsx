@@ -2,9 +2,6 @@ import { screen } from '@testing-library/react-native';
 import { listTimelineRows, planRoute, savePlan } from '../planRoute';
 import { pressControl, renderApp } from '../renderApp';
 
-beforeEach(() => jest.useFakeTimers({ doNotFake: ['setImmediate'] }));
-afterEach(() => jest.useRealTimers());
-
 test('Plan and save: a route has a bubble every 25 km, each with its ETA', async () => {
   await renderApp();
 

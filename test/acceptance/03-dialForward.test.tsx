@@ -7,9 +7,6 @@ import { DEBOUNCE_WAIT, listTimelineRows } from '../planRoute';
 import { pressControl, renderApp } from '../renderApp';
 import { saveRoute } from '../saveRoute';
 
-beforeEach(() => jest.useFakeTimers({ doNotFake: ['setImmediate'] }));
-afterEach(() => jest.useRealTimers());
-
 test('Dial forward: +2 days moves every ETA by 48 h and changes the values', async () => {
   const services = createFakeServices();
   services.forecastSource.setWeather((_point, time) => ({

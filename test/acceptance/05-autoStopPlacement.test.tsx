@@ -2,9 +2,6 @@ import { PLACES } from '../../dev/fakes/places';
 import { addStops, listWaypointNames, planRoute } from '../planRoute';
 import { renderApp } from '../renderApp';
 
-beforeEach(() => jest.useFakeTimers({ doNotFake: ['setImmediate'] }));
-afterEach(() => jest.useRealTimers());
-
 test('Auto stop placement: a stop midway is shown between the endpoints', async () => {
   await renderApp();
   await planRoute(PLACES.denver, PLACES.trinidad);

@@ -5,9 +5,6 @@ import { NOW } from '../builders';
 import { listTimelineRows, planRoute, savePlan } from '../planRoute';
 import { pressControl, renderApp } from '../renderApp';
 
-beforeEach(() => jest.useFakeTimers({ doNotFake: ['setImmediate'] }));
-afterEach(() => jest.useRealTimers());
-
 /** Saves a route at 08:00, then relaunches at 11:00 without a network and opens it. */
 async function openSavedRouteOffline() {
   const { services } = await renderApp();

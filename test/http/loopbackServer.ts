@@ -32,10 +32,11 @@ export function respondWithJson(value: unknown, status = 200): Responder {
 
 /**
  * Registers Jest hooks that run an HTTP server on 127.0.0.1 for the tests of
- * one file. `url` is set once they start. Before each test, `requests` is
- * emptied and the responder is reset to HTTP 404.
+ * one file, on real timers. `url` is set once they start. Before each test,
+ * `requests` is emptied and the responder is reset to HTTP 404.
  */
 export function setUpLoopbackServer() {
+  jest.useRealTimers();
   let responder: Responder;
   const loopbackServer = {
     url: '',

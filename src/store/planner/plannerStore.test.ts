@@ -4,9 +4,6 @@ import { startApp } from '../../../test/renderApp';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../domain/time/units';
 import { selectHasUnsavedChanges, selectPlannedRoute } from './selectors';
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 const settleRequests = () => jest.advanceTimersByTimeAsync(0);
 
 async function startPlan(destinationKm = 500, stopKms = []) {

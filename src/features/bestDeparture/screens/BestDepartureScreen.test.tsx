@@ -6,7 +6,6 @@ import { renderPlannedRoute } from '../../../../test/renderPlannedRoute';
 import { DAY_MS, HOUR_MS } from '../../../domain/time/units';
 
 // `flushPromises` needs the real `setImmediate`.
-jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick'] });
 
 function renderPlanner(setUpServices = _services => {}) {
   const services = createFakeServices();

@@ -5,9 +5,6 @@ import { openPlanner } from '../../../../test/openPlanner';
 import { pressControl } from '../../../../test/renderApp';
 import { DAY_MS, HOUR_MS } from '../../../domain/time/units';
 
-beforeEach(() => jest.useFakeTimers({ doNotFake: ['setImmediate'] }));
-afterEach(() => jest.useRealTimers());
-
 const getDial = () => screen.getByLabelText('Departure time');
 /** Longer than a fling and the commit delay together. */
 const settleDial = () => act(() => jest.advanceTimersByTimeAsync(2000));

@@ -5,9 +5,6 @@ import { openPlanner } from '../../../../test/openPlanner';
 import { listTimelineRows } from '../../../../test/planRoute';
 import { flushPromises, pressControl } from '../../../../test/renderApp';
 
-beforeEach(() => jest.useFakeTimers({ doNotFake: ['setImmediate'] }));
-afterEach(() => jest.useRealTimers());
-
 /** A request that a response triggers starts at the end of its step. */
 async function advanceTimers(...stepsMs) {
   for (const stepMs of stepsMs) {

@@ -3,9 +3,6 @@ import { openPlanner } from '../../../../test/openPlanner';
 import { savePlan, submitRouteName } from '../../../../test/planRoute';
 import { pressControl, renderApp } from '../../../../test/renderApp';
 
-beforeEach(() => jest.useFakeTimers({ doNotFake: ['setImmediate'] }));
-afterEach(() => jest.useRealTimers());
-
 const listRouteNames = ({ routes }) =>
   routes.getState().routes.map(route => route.name);
 

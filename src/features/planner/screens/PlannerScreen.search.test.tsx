@@ -4,9 +4,6 @@ import { openPlanner } from '../../../../test/openPlanner';
 import { choosePlace } from '../../../../test/planRoute';
 import { pressControl } from '../../../../test/renderApp';
 
-beforeEach(() => jest.useFakeTimers({ doNotFake: ['setImmediate'] }));
-afterEach(() => jest.useRealTimers());
-
 const openEmptyPlanner = (setUpServices = undefined) =>
   openPlanner({ lengthKm: null, setUpServices });
 

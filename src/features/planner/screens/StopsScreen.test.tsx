@@ -5,9 +5,6 @@ import { openPlanner } from '../../../../test/openPlanner';
 import { listWaypointNames } from '../../../../test/planRoute';
 import { pressControl } from '../../../../test/renderApp';
 
-beforeEach(() => jest.useFakeTimers({ doNotFake: ['setImmediate'] }));
-afterEach(() => jest.useRealTimers());
-
 async function openStops(stopKms) {
   const app = await openPlanner({ lengthKm: 300 });
   await act(async () =>

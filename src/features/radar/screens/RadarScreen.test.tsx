@@ -16,12 +16,9 @@ let primary;
 let backup;
 
 beforeEach(() => {
-  jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick'] });
   services = createFakeServices({ startTime: START_TIME });
   [primary, backup] = services.radarSources;
 });
-
-afterEach(() => jest.useRealTimers());
 
 const getTimestamp = name => screen.getByRole('heading', { name });
 const getMapProps = () => screen.getByTestId('map').props;

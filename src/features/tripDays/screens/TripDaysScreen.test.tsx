@@ -18,7 +18,6 @@ import { DAY_MS, HOUR_MS } from '../../../domain/time/units';
 const DECREASE_HOURS = 'Decrease driving hours per day';
 
 // `flushPromises` needs the real `setImmediate`.
-jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick'] });
 
 async function finishTownLookups() {
   act(() => jest.advanceTimersByTime(400));

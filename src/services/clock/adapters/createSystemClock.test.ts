@@ -15,7 +15,6 @@ function subscribeToClock() {
 }
 
 beforeEach(() => jest.useFakeTimers({ now: 100_000 }));
-afterEach(() => jest.useRealTimers());
 
 test('ticks once a second from the timer', () => {
   const { times } = subscribeToClock();
