@@ -24,7 +24,7 @@ jest.mock('react-native-reanimated', () => {
     useAnimatedReaction: (prepare, react) =>
       reanimated.useAnimatedReaction(prepare, react),
     useDerivedValue: updater => reanimated.useDerivedValue(updater),
-    useScrollOffset: () => reanimated.useSharedValue(0),
+    useScrollViewOffset: () => reanimated.useSharedValue(0),
   };
 });
 
