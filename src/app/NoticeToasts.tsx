@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { Banner } from '../shared/components/Banner';
@@ -7,6 +8,7 @@ import { sizes, spacing } from '../shared/theme';
 import { useAppStore } from '../store/StoresProvider';
 
 const VISIBLE_MS = 5000;
+const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
 
 const TOAST_CONFIG: ToastConfig = {
   info: ({ text1 }) =>
@@ -25,6 +27,7 @@ const TOAST_CONFIG: ToastConfig = {
 
 export function NoticeToasts() {
   const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
   const notice = useAppStore('notices', state => state.notice);
   useEffect(() => {
     if (notice) {
@@ -39,6 +42,7 @@ export function NoticeToasts() {
       // Below the row of buttons at the top of a screen.
       topOffset={insets.top + sizes.touchTarget + spacing.xl}
       visibilityTime={VISIBLE_MS}
+      animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
     />
   );
 }

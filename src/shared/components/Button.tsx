@@ -34,6 +34,8 @@ interface ButtonProps {
   disabled?: boolean;
   /** Shows a spinner in place of the icon, and ignores presses. */
   isBusy?: boolean;
+  /** The touch target for use while driving. */
+  isLarge?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -44,6 +46,7 @@ export function Button({
   icon,
   disabled = false,
   isBusy = false,
+  isLarge = false,
   style,
 }: ButtonProps) {
   const color = LABEL_COLORS[variant];
@@ -53,7 +56,7 @@ export function Button({
       onPress={isBusy ? undefined : onPress}
       disabled={disabled}
       aria-busy={isBusy}
-      style={[styles.button, styles[variant], style]}
+      style={[styles.button, styles[variant], isLarge && styles.large, style]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={color} />}
       {icon && !isBusy && (
@@ -77,6 +80,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     borderRadius: radii.pill,
   },
+  large: { minHeight: sizes.drivingTouchTarget },
   label: { flexShrink: 1, textAlign: 'center' },
   primary: { backgroundColor: colors.accent, ...surfaces.glow },
   outlined: { borderColor: colors.panelOutline, borderWidth: sizes.outline },

@@ -10,6 +10,8 @@ interface ConfirmDialogProps {
   message: string;
   confirmLabel: string;
   cancelLabel?: string;
+  /** The touch targets for use while driving. */
+  isLarge?: boolean;
   onConfirm(): void;
   onCancel(): void;
 }
@@ -20,6 +22,7 @@ export function ConfirmDialog({
   message,
   confirmLabel,
   cancelLabel,
+  isLarge,
   onConfirm,
   onCancel,
 }: ConfirmDialogProps) {
@@ -31,11 +34,13 @@ export function ConfirmDialog({
         <Button
           variant="destructive"
           label={confirmLabel}
+          isLarge={isLarge}
           onPress={onConfirm}
         />
         <Button
           variant="quiet"
           label={cancelLabel ?? t('common.cancel')}
+          isLarge={isLarge}
           onPress={onCancel}
         />
       </View>

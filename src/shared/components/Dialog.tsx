@@ -7,6 +7,7 @@ import {
   View,
 } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, sizes, spacing, surfaces } from '../theme';
 import { AppText } from './AppText';
 
@@ -19,6 +20,7 @@ interface DialogProps {
 
 /** Shown for as long as it is mounted. */
 export function Dialog({ title, onDismiss, children }: DialogProps) {
+  const insets = useSafeAreaInsets();
   return (
     <Modal
       transparent
@@ -31,10 +33,12 @@ export function Dialog({ title, onDismiss, children }: DialogProps) {
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <ScrollView
+          style={{ marginTop: insets.top, marginBottom: insets.bottom }}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
         >
-          <View style={styles.dialog}>
+          {/* Takes the initial focus, so that Enter cannot trigger the first button. */}
+          <View tabIndex={-1} style={styles.dialog}>
             <AppText role="heading" variant="title">
               {title}
             </AppText>
@@ -56,6 +60,7 @@ const styles = StyleSheet.create({
   },
   dialog: {
     ...surfaces.panel,
+    ...surfaces.noFocusRing,
     gap: spacing.md,
     width: '100%',
     maxWidth: sizes.maxContentWidth,

@@ -1,5 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import Animated from 'react-native-reanimated';
 import type { DisplayLevel } from '../../domain/hazard/types';
+import { useLevelTransition } from '../hooks/useLevelTransition';
 import { type IconName, LEVEL_ICONS } from '../icons';
 import { iconSizes, levelColors, radii, spacing } from '../theme';
 import { AppText } from './AppText';
@@ -18,13 +20,16 @@ export function LevelBadge({
   icon = LEVEL_ICONS[level],
 }: LevelBadgeProps) {
   const { tint, text: color } = levelColors[level];
+  const transition = useLevelTransition();
   return (
-    <View style={[styles.badge, { backgroundColor: tint }]}>
+    <Animated.View
+      style={[styles.badge, transition, { backgroundColor: tint }]}
+    >
       <Icon name={icon} size={iconSizes.sm} color={color} />
       <AppText variant="captionStrong" color={color}>
         {text}
       </AppText>
-    </View>
+    </Animated.View>
   );
 }
 

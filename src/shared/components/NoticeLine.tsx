@@ -1,6 +1,12 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { IconName } from '../icons';
-import { iconSizes, levelColors, spacing, typography } from '../theme';
+import {
+  iconSizes,
+  levelColors,
+  MAX_FONT_SCALE,
+  spacing,
+  typography,
+} from '../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
@@ -15,9 +21,11 @@ export function NoticeLine({
   icon = 'alert-circle-outline',
   color = levelColors.unknown.text,
 }: NoticeLineProps) {
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const lineHeight = typography.caption.lineHeight * fontScale;
   return (
     <View style={styles.line}>
-      <View style={styles.icon}>
+      <View style={[styles.icon, { height: lineHeight }]}>
         <Icon name={icon} size={iconSizes.sm} color={color} />
       </View>
       <AppText variant="caption" color={color} style={styles.text}>
@@ -29,6 +37,6 @@ export function NoticeLine({
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', gap: spacing.sm },
-  icon: { justifyContent: 'center', height: typography.caption.lineHeight },
+  icon: { justifyContent: 'center' },
   text: { flexShrink: 1 },
 });

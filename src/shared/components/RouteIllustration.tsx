@@ -1,18 +1,16 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Ellipse, G, Path } from 'react-native-svg';
-import {
-  colors,
-  iconSizes,
-  levelColors,
-  mapColors,
-  radii,
-  sizes,
-} from '../theme';
+import type { DisplayLevel } from '../../domain/hazard/types';
+import type { IconName } from '../icons';
+import { colors, levelColors, mapColors, radii, sizes } from '../theme';
 import { Icon } from './Icon';
 
 const WIDTH = 280;
 const HEIGHT = 170;
 const PIN_SIZE = 40;
+const ICON_TO_PIN_RATIO = 0.6;
+const STATUS_PIN = { size: 76, left: 92, top: 18 };
 
 const ROAD_PARTS = [
   { level: 'none', path: 'M24 146 C58 146 70 116 96 108' },
@@ -28,26 +26,25 @@ const PINS = [
   { icon: 'weather-pouring', level: 'danger', left: 158, top: 40 },
 ] as const;
 
-/** A road through changing weather. */
-export function RouteIllustration() {
+interface RoadProps {
+  /** Replaces the levels of `ROAD_PARTS`. */
+  uniformLevel?: DisplayLevel;
+  children: ReactNode;
+}
+
+function Road({ uniformLevel, children }: RoadProps) {
+  const glowColor = levelColors[uniformLevel ?? 'none'].solid;
   return (
     <View aria-hidden style={styles.canvas}>
       <Svg width={WIDTH} height={HEIGHT}>
-        <G fill={colors.accent} opacity={0.06}>
+        <G fill={glowColor} fillOpacity={0.065}>
           <Ellipse cx={146} cy={88} rx={132} ry={80} />
+          <Ellipse cx={160} cy={88} rx={84} ry={58} />
         </G>
-        <Ellipse
-          cx={160}
-          cy={88}
-          rx={84}
-          ry={58}
-          fill={colors.accent}
-          opacity={0.07}
-        />
         <G fill="none" strokeLinecap="round">
           <Path
             d={ROAD_PATH}
-            stroke={colors.accent}
+            stroke={glowColor}
             strokeWidth={22}
             opacity={0.12}
           />
@@ -56,7 +53,7 @@ export function RouteIllustration() {
             <Path
               key={path}
               d={path}
-              stroke={levelColors[level].solid}
+              stroke={levelColors[uniformLevel ?? level].solid}
               strokeWidth={7}
             />
           ))}
@@ -66,22 +63,53 @@ export function RouteIllustration() {
           <Circle cx={256} cy={62} r={8} />
         </G>
       </Svg>
-      {PINS.map(({ icon, level, left, top }) => (
-        <View
-          key={icon}
-          style={[
-            styles.pin,
-            { left, top, borderColor: levelColors[level].solid },
-          ]}
-        >
-          <Icon
-            name={icon}
-            size={iconSizes.lg}
-            color={levelColors[level].solid}
-          />
-        </View>
-      ))}
+      {children}
     </View>
+  );
+}
+
+interface PinProps {
+  icon: IconName;
+  level: DisplayLevel;
+  left: number;
+  top: number;
+  size?: number;
+}
+
+function Pin({ icon, level, left, top, size = PIN_SIZE }: PinProps) {
+  const { solid } = levelColors[level];
+  return (
+    <View
+      style={[
+        styles.pin,
+        { left, top, width: size, height: size, borderColor: solid },
+      ]}
+    >
+      <Icon name={icon} size={size * ICON_TO_PIN_RATIO} color={solid} />
+    </View>
+  );
+}
+
+/** A road through changing weather. */
+export function RouteIllustration() {
+  return (
+    <Road>
+      {PINS.map(pin => (
+        <Pin key={pin.icon} {...pin} />
+      ))}
+    </Road>
+  );
+}
+
+/** The road in the colour of one `level`, under one large `icon`. */
+export function StatusIllustration({
+  icon,
+  level,
+}: Pick<PinProps, 'icon' | 'level'>) {
+  return (
+    <Road uniformLevel={level}>
+      <Pin icon={icon} level={level} {...STATUS_PIN} />
+    </Road>
   );
 }
 
@@ -91,8 +119,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     alignItems: 'center',
     justifyContent: 'center',
-    width: PIN_SIZE,
-    height: PIN_SIZE,
+
     borderRadius: radii.pill,
     borderWidth: sizes.outline,
     backgroundColor: colors.panel,

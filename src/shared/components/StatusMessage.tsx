@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsWindowTall } from '../hooks/useIsWindowTall';
 import type { IconName } from '../icons';
 import { colors, levelColors, sizes, spacing } from '../theme';
 import { AppText } from './AppText';
 import { IconTile } from './IconTile';
+import { StatusIllustration } from './RouteIllustration';
 
 interface StatusMessageProps {
   icon: IconName;
@@ -11,6 +13,8 @@ interface StatusMessageProps {
   message: string;
   /** `unknown` for a failure or missing data. */
   tone?: 'none' | 'unknown';
+  /** The message is a screen's only content, and gets an illustration where that fits. */
+  isFullScreen?: boolean;
   /** The buttons for the next step. */
   children?: ReactNode;
 }
@@ -21,19 +25,29 @@ export function StatusMessage({
   title,
   message,
   tone = 'unknown',
+  isFullScreen = false,
   children,
 }: StatusMessageProps) {
   const { text, tint } = levelColors[tone];
+  const isIllustrated = useIsWindowTall() && isFullScreen;
   return (
     <View style={styles.container}>
-      <IconTile
-        icon={icon}
-        color={text}
-        backgroundColor={tint}
-        size={sizes.drivingTouchTarget}
-      />
+      {isIllustrated ? (
+        <StatusIllustration icon={icon} level={tone} />
+      ) : (
+        <IconTile
+          icon={icon}
+          color={text}
+          backgroundColor={tint}
+          size={sizes.drivingTouchTarget}
+        />
+      )}
       <View style={styles.texts}>
-        <AppText role="heading" variant="heading" style={styles.centered}>
+        <AppText
+          role="heading"
+          variant={isIllustrated ? 'title' : 'heading'}
+          style={styles.centered}
+        >
           {title}
         </AppText>
         <AppText color={colors.textSecondary} style={styles.centered}>
@@ -53,6 +67,6 @@ const styles = StyleSheet.create({
     gap: spacing.lg,
     padding: spacing.lg,
   },
-  texts: { gap: spacing.xs, maxWidth: sizes.maxContentWidth },
+  texts: { gap: spacing.sm, maxWidth: sizes.maxContentWidth },
   centered: { textAlign: 'center' },
 });

@@ -171,5 +171,7 @@ export const surfaces = {
     backgroundColor: '#12142ae0',
     boxShadow: '0 0 8px 8px #12142ae0',
   },
+  /** For a container that receives the focus but is not a control. */
+  noFocusRing: { outlineStyle: 'solid', outlineWidth: 0 },
   glow: { boxShadow: '0 0 16px #00bfff59' },
 } as const satisfies Record<string, ViewStyle>;

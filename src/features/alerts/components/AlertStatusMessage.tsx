@@ -63,6 +63,7 @@ export function EmptyAlertList({ status }: AlertStatusProps) {
   }
   return (
     <StatusMessage
+      isFullScreen
       icon={STATUS_ICONS[status]}
       tone={status === 'complete' ? 'none' : 'unknown'}
       title={t(`alerts.status.${status}.title`)}

@@ -33,6 +33,7 @@ export function AlertMapScreen({ navigation, route }: ScreenProps<'AlertMap'>) {
     return (
       <Screen header={<ScreenHeader title={t('alerts.title')} />}>
         <StatusMessage
+          isFullScreen
           icon="update"
           title={t('alerts.removed.title')}
           message={t('alerts.removed.message')}

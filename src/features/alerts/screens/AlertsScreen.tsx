@@ -107,6 +107,7 @@ export function AlertsScreen({ navigation, route }: ScreenProps<'Alerts'>) {
       <ScrollView contentContainerStyle={screenStyles.content}>
         {!list && (
           <StatusMessage
+            isFullScreen
             icon="map-marker-path"
             title={t(`alerts.noRoute.${subject}`)}
             message={t('alerts.noRoute.message')}

@@ -17,6 +17,7 @@ export function NoRankingMessage({ summary }: NoRankingMessageProps) {
   const dataState = isCovered ? 'unavailable' : 'outOfCoverage';
   return (
     <StatusMessage
+      isFullScreen
       icon="cloud-off-outline"
       title={t(isOnline ? `weather.dataState.${dataState}` : 'weather.offline')}
       message={t(`bestDeparture.${isOnline ? 'noData' : 'noDataOffline'}`)}

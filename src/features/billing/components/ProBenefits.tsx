@@ -1,12 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../shared/components/AppText';
 import { FeatureRow } from '../../../shared/components/FeatureRow';
 import { Icon } from '../../../shared/components/Icon';
+import { useIsWindowTall } from '../../../shared/hooks/useIsWindowTall';
 import { colors, iconSizes, radii, spacing } from '../../../shared/theme';
-
-/** In a shorter window the crown is small, so that the benefits fit. */
-const MIN_TALL_WINDOW_HEIGHT = 700;
 
 const BENEFITS = [
   { key: 'compare', icon: 'source-branch' },
@@ -17,7 +15,7 @@ const BENEFITS = [
 
 export function ProBenefits() {
   const { t } = useTranslation();
-  const isTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
+  const isTall = useIsWindowTall();
   return (
     <View style={styles.benefits}>
       <View style={styles.header}>

@@ -14,7 +14,7 @@ import {
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Sheet, SHEET_HANDLE_HEIGHT } from '../../../shared/components/Sheet';
-import { colors, sizes, spacing } from '../../../shared/theme';
+import { colors, sizes, spacing, surfaces } from '../../../shared/theme';
 import { useAppStore } from '../../../store/StoresProvider';
 import { ProBenefits } from './ProBenefits';
 import { PurchaseControls } from './PurchaseControls';
@@ -70,9 +70,8 @@ export function PurchaseSheet() {
 const styles = StyleSheet.create({
   root: { flex: 1 },
   backdrop: {
+    ...surfaces.noFocusRing,
     flex: 1,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
     backgroundColor: colors.scrim,
   },
   content: {

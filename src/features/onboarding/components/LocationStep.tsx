@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../shared/components/Button';
 import { FeatureRow } from '../../../shared/components/FeatureRow';
 import { RouteIllustration } from '../../../shared/components/RouteIllustration';
+import { useIsWindowTall } from '../../../shared/hooks/useIsWindowTall';
 import { spacing, surfaces } from '../../../shared/theme';
 import { useAppStore } from '../../../store/StoresProvider';
 import { OnboardingStep } from './OnboardingStep';
@@ -18,6 +19,7 @@ export function LocationStep({ onDone }: LocationStepProps) {
     'location',
     state => state.requestPermission,
   );
+  const isTall = useIsWindowTall();
   const [isDenied, setIsDenied] = useState(false);
 
   async function askForLocation() {
@@ -36,7 +38,7 @@ export function LocationStep({ onDone }: LocationStepProps) {
         message={t('onboarding.denied.message')}
         buttons={<Button label={t('common.continue')} onPress={onDone} />}
       >
-        <RouteIllustration />
+        {isTall && <RouteIllustration />}
         <View style={styles.card}>
           <FeatureRow
             icon="magnify"
@@ -64,7 +66,7 @@ export function LocationStep({ onDone }: LocationStepProps) {
         </>
       }
     >
-      <RouteIllustration />
+      {isTall && <RouteIllustration />}
       <View style={styles.card}>
         <FeatureRow
           icon="bell-ring-outline"
