@@ -17,7 +17,10 @@ module.exports = {
   // test of a file also waits for Babel.
   testTimeout: 180_000,
   // Debounces, animations and `waitFor` then do not depend on the machine's speed.
-  fakeTimers: { enableGlobally: true, doNotFake: ['nextTick', 'setImmediate'] },
+  fakeTimers: {
+    enableGlobally: true,
+    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
+  },
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/setupJest.ts'],
   moduleNameMapper: {

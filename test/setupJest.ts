@@ -3,6 +3,8 @@ import { cleanup } from '@testing-library/react-native/pure';
 import { setUpTests } from 'react-native-reanimated';
 
 setUpTests();
+// Reanimated completes its initialization in a timer callback.
+jest.runOnlyPendingTimers();
 
 jest.mock(
   'react-native-safe-area-context',
@@ -49,6 +51,3 @@ afterEach(() => {
     throw new Error(`Unexpected ${messages.join('\n')}`);
   }
 });
-
-// Fake timers outlive the test that set them.
-afterEach(() => jest.clearAllTimers());
