@@ -75,6 +75,8 @@ export function AppNavigator({ navigation }: AppNavigatorProps) {
         screenOptions={{
           headerShown: false,
           orientation: 'portrait',
+          // From iOS 26 a swipe anywhere goes back, which competes with the dial and the map.
+          fullScreenGestureEnabled: false,
           animation,
         }}
       >
