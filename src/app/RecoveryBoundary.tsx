@@ -25,6 +25,7 @@ function RecoveryScreen({ resetErrorBoundary }: FallbackProps) {
       }
     >
       <StatusMessage
+        isFullScreen
         icon="alert-circle-outline"
         title={t('common.crash.title')}
         message={t('common.crash.message')}
