@@ -1,5 +1,5 @@
 import { format } from 'node:util';
-import { cleanup } from '@testing-library/react-native/pure';
+import { cleanupAsync } from '@testing-library/react-native/pure';
 import { setUpTests } from 'react-native-reanimated';
 
 setUpTests();
@@ -32,7 +32,7 @@ jest.mock('react-native-reanimated', () => {
 
 // Testing Library's own cleanup first yields to the event loop, where a real timer
 // can update a component outside `act`.
-afterEach(cleanup);
+afterEach(cleanupAsync);
 
 const consoleMessages: string[] = [];
 

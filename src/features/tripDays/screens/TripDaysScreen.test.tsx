@@ -17,8 +17,6 @@ import { DAY_MS, HOUR_MS } from '../../../domain/time/units';
 
 const DECREASE_HOURS = 'Decrease driving hours per day';
 
-// `flushPromises` needs the real `setImmediate`.
-
 async function finishTownLookups() {
   act(() => jest.advanceTimersByTime(400));
   await flushPromises();
