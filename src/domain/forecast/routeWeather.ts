@@ -1,4 +1,4 @@
-import { compact, unionBy } from 'es-toolkit';
+import { compact, groupBy, unionBy } from 'es-toolkit';
 import type { RouteAlerts } from '../alert/types';
 import type { LatLng } from '../geo/types';
 import type { BubblePoint } from '../route/types';
@@ -67,19 +67,19 @@ export function mergeRouteWeather(
   current: RouteWeather,
   earlier: RouteWeather,
 ): RouteWeather {
-  const earlierRecords = new Map(
-    earlier.points.map(point => [
-      getCoordinateKey(point),
-      earlier.forecasts[point.index].records,
-    ]),
-  );
+  // A route can pass one coordinate several times, each with its own hours.
+  const earlierPoints = groupBy(earlier.points, getCoordinateKey);
+  const listEarlierRecords = (point: LatLng) =>
+    (earlierPoints[getCoordinateKey(point)] ?? []).flatMap(
+      ({ index }) => earlier.forecasts[index].records,
+    );
   return {
     points: current.points,
     forecasts: current.forecasts.map((forecast, index) => ({
       missingState: forecast.missingState,
       records: addEarlierRecords(
         forecast.records,
-        earlierRecords.get(getCoordinateKey(current.points[index])) ?? [],
+        listEarlierRecords(current.points[index]),
       ),
     })),
     alerts: mergeAlerts(current.alerts, earlier.alerts),
