@@ -21,6 +21,8 @@ export const VEHICLE_LIMITS: Record<VehicleType, VehicleLimits> = {
   motorcycle: { crosswindCautionKmh: 30, crosswindDangerKmh: 45, heavyRainMmH: 4, exposureLevel: 'danger' },
 };
 
+/** Rain is danger from this multiple of `heavyRainMmH`. */
+export const RAIN_DANGER_FACTOR = 2;
 export const ICE_MAX_TEMP_C = 1;
 const ICE_MIN_PRECIP_PROB = 30;
 const NEVER = Infinity;
@@ -119,7 +121,12 @@ const RULES: Rule[] = [
     getLevel: ({ hour, sky }, { heavyRainMmH }) =>
       sky === 'snow'
         ? 'none'
-        : rateValue(hour.precipMmH, 1, heavyRainMmH, heavyRainMmH * 2),
+        : rateValue(
+            hour.precipMmH,
+            1,
+            heavyRainMmH,
+            heavyRainMmH * RAIN_DANGER_FACTOR,
+          ),
     getValue: ({ hour }) => hour.precipMmH,
   },
   {
