@@ -6,13 +6,28 @@ import type { Place } from './types';
 const LABEL_DECIMAL_COUNT = 4;
 /** `convert` also finds numbers inside other text, such as a street address. */
 const COORDINATE_CHARACTERS = /^[\d\s.,;+\-°º'′’"″”NSEW]+$/i;
-/** `convert` rejects whole degrees, such as "40.0, -105.0". */
-const DECIMAL_PAIR = /^([+-]?\d+\.\d+)\s*[,;\s]\s*([+-]?\d+\.\d+)$/;
+/** `convert` rejects "40.0, -105.0", and reads "39.7 N" as 39 degrees and 7 minutes. */
+const DECIMAL_PAIR =
+  /^[NS\s]*([+-]?\d+[.,]\d+)[°ºNS\s,;EW]+([+-]?\d+[.,]\d+)[°ºEW\s]*$/i;
+const NUMBER = /\d+([.,]\d+)?/g;
+/** Degrees and minutes of both axes. "400 S 200 E" is a street address. */
+const MIN_SEXAGESIMAL_NUMBER_COUNT = 4;
+
+function parseDegrees(text: string, isNegativeHemisphere: boolean): number {
+  const degrees = Number(text.replace(',', '.'));
+  return isNegativeHemisphere ? -Math.abs(degrees) : degrees;
+}
 
 function readPoint(text: string): LatLng | null {
   const pair = DECIMAL_PAIR.exec(text);
   if (pair) {
-    return { lat: Number(pair[1]), lon: Number(pair[2]) };
+    return {
+      lat: parseDegrees(pair[1], /S/i.test(text)),
+      lon: parseDegrees(pair[2], /W/i.test(text)),
+    };
+  }
+  if ((text.match(NUMBER) ?? []).length < MIN_SEXAGESIMAL_NUMBER_COUNT) {
+    return null;
   }
   const [, result] = attempt(() => convert(text));
   return (
