@@ -1,4 +1,3 @@
-import { z } from 'zod';
 import type { Alert } from '../../../domain/alert/types';
 import type { LatLng } from '../../../domain/geo/types';
 import type { HttpClient } from '../../http/adapters/httpClient';
@@ -29,7 +28,3 @@ export interface IssuerOptions {
 
 /** Stops a server that ignores the offset from being paged forever. */
 export const MAX_PAGE_COUNT = 10;
-
-export const timeSchema = z.iso
-  .datetime({ offset: true })
-  .transform(text => Date.parse(text));

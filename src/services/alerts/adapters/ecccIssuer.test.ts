@@ -117,6 +117,14 @@ describe('ECCC alerts', () => {
     },
   );
 
+  it('has no end when the event has none and the message expires before its onset', async () => {
+    const { alerts } = await fetchReport(
+      createEcccFeature({ event_end_datetime: null }),
+    );
+
+    expect(alerts).toMatchObject([{ ends: null }]);
+  });
+
   it('sends the grid cell of the route instead of its coordinates', async () => {
     await fetchReport();
 

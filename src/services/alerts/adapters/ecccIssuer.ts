@@ -5,10 +5,10 @@ import type { Bounds } from '../../../domain/geo/types';
 import { isInCanada } from '../../../domain/region/regions';
 import {
   MAX_PAGE_COUNT,
-  timeSchema,
   type AlertIssuer,
   type IssuerOptions,
 } from './AlertIssuer';
+import { getFallbackEnd, timeSchema } from './alertTimes';
 import { getGridBoxes } from './gridBoxes';
 import { parsePolygons } from './parsePolygons';
 import { combineResults, type PartialResult } from './partialResults';
@@ -60,6 +60,7 @@ function parseArea(value: unknown): Alert | null {
   }
   const { properties } = feature;
   const event = upperFirst(properties.alert_name_en);
+  const onset = properties.validity_datetime ?? properties.publication_datetime;
   return {
     id: feature.id ?? [properties.id, properties.feature_id].join('_'),
     event,
@@ -67,9 +68,10 @@ function parseArea(value: unknown): Alert | null {
     headline: event,
     text: properties.alert_text_en,
     credit: CREDIT,
-    onset: properties.validity_datetime ?? properties.publication_datetime,
+    onset,
     ends:
-      properties.event_end_datetime ?? properties.expiration_datetime ?? null,
+      properties.event_end_datetime ??
+      getFallbackEnd(onset, properties.expiration_datetime),
     polygons,
   };
 }

@@ -76,6 +76,12 @@ describe('NWS alert fields', () => {
     ]);
   });
 
+  it('has no end when the event has none and the message expires before its onset', async () => {
+    const { alerts } = await fetchReport(createNwsFeature({ ends: null }));
+
+    expect(alerts).toMatchObject([{ ends: null }]);
+  });
+
   it('maps an unrecognised severity to Unknown', async () => {
     const { alerts } = await fetchReport(
       createNwsFeature({ severity: 'Dire' }),

@@ -2,7 +2,7 @@ import { isPlainObject, uniqBy } from 'es-toolkit';
 import { z } from 'zod';
 import { SEVERITIES, type Alert } from '../../../domain/alert/types';
 import type { Polygon } from '../../../domain/geo/types';
-import { timeSchema } from './AlertIssuer';
+import { getFallbackEnd, timeSchema } from './alertTimes';
 import { parsePolygons } from './parsePolygons';
 
 const CREDIT = 'National Weather Service';
@@ -66,8 +66,7 @@ function parseAlert(properties: unknown): NwsMessage['alert'] {
     text: [fields.description, fields.instruction].filter(Boolean).join('\n\n'),
     credit: CREDIT,
     onset,
-    // `expires` is the lifetime of the message, and can precede the event.
-    ends: fields.ends ?? fields.expires ?? null,
+    ends: fields.ends ?? getFallbackEnd(onset, fields.expires),
   };
 }
 
