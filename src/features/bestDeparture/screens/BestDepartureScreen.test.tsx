@@ -5,8 +5,6 @@ import { pressControl } from '../../../../test/renderApp';
 import { renderPlannedRoute } from '../../../../test/renderPlannedRoute';
 import { DAY_MS, HOUR_MS } from '../../../domain/time/units';
 
-// `flushPromises` needs the real `setImmediate`.
-
 function renderPlanner(setUpServices = _services => {}) {
   const services = createFakeServices();
   setUpServices(services);

@@ -62,6 +62,40 @@ describe('searchPlaces', () => {
     expect(await createGeocoder().searchPlaces(query)).toEqual([denverPlace]);
   });
 
+  test('adds the address to two branches of a chain in one city', async () => {
+    const branch = { name: 'Pilot', city: 'Denver' };
+    server.setResponder(
+      respondWithJson(
+        buildCollection(
+          { ...branch, housenumber: '4640', street: 'Steele Street' },
+          { ...branch, street: 'Tower Road' },
+        ),
+      ),
+    );
+
+    expect(await createGeocoder().searchPlaces(query)).toMatchObject([
+      { label: 'Pilot, 4640 Steele Street, Denver' },
+      { label: 'Pilot, Tower Road, Denver' },
+    ]);
+  });
+
+  test('adds the county to two towns with one name in one state', async () => {
+    const town = { name: 'Springfield', state: 'Pennsylvania' };
+    server.setResponder(
+      respondWithJson(
+        buildCollection(
+          { ...town, county: 'Bucks County' },
+          { ...town, county: 'Erie County' },
+        ),
+      ),
+    );
+
+    expect(await createGeocoder().searchPlaces(query)).toMatchObject([
+      { label: 'Springfield, Bucks County, Pennsylvania' },
+      { label: 'Springfield, Erie County, Pennsylvania' },
+    ]);
+  });
+
   test('omits a result without a label', async () => {
     server.setResponder(respondWithJson(buildCollection({}, denver)));
 

@@ -1,4 +1,4 @@
-import { compact, round, uniq, uniqBy } from 'es-toolkit';
+import { compact, countBy, round, uniq, uniqBy } from 'es-toolkit';
 import { z } from 'zod';
 import type { LatLng } from '../../../domain/geo/types';
 import type { Place } from '../../../domain/route/types';
@@ -19,23 +19,37 @@ const HEADERS = { 'Accept-Language': 'en' };
 
 const labelPartSchema = z.string().trim().nullish();
 
-const labelSchema = z
+function joinLabelParts(parts: (string | null | undefined)[]): string {
+  return uniq(compact(parts)).join(', ');
+}
+
+const labelsSchema = z
   .object({
     name: labelPartSchema,
     housenumber: labelPartSchema,
     street: labelPartSchema,
     city: labelPartSchema,
+    county: labelPartSchema,
     state: labelPartSchema,
     country: labelPartSchema,
   })
-  .transform(({ name, housenumber, street, city, state, country }) => {
+  .transform(({ name, housenumber, street, city, county, state, country }) => {
     const address = compact([housenumber, street]).join(' ');
-    return uniq(compact([name || address, city, state, country])).join(', ');
+    return {
+      shortLabel: joinLabelParts([name || address, city, state, country]),
+      longLabel: joinLabelParts([
+        name,
+        address,
+        city || county,
+        state,
+        country,
+      ]),
+    };
   });
 
-const placeSchema = z
+const featureSchema = z
   .object({
-    properties: labelSchema,
+    properties: labelsSchema,
     geometry: z.object({
       coordinates: z.tuple([
         z.number().min(-180).max(180),
@@ -43,19 +57,28 @@ const placeSchema = z
       ]),
     }),
   })
-  .transform(({ properties: label, geometry }): Place => {
+  .transform(({ properties: labels, geometry }) => {
     const [lon, lat] = geometry.coordinates;
-    return { label, lat, lon };
+    return { ...labels, lat, lon };
   });
 
-const placesSchema = z
-  .object({ features: z.array(placeSchema) })
-  .transform(({ features }) =>
-    uniqBy(
-      features.filter(place => place.label !== ''),
-      place => place.label,
-    ),
+/** Places that share a short label, such as two branches of a chain, get their long labels. */
+function listPlaces(features: z.infer<typeof featureSchema>[]): Place[] {
+  const distinctFeatures = uniqBy(
+    features.filter(({ shortLabel }) => shortLabel !== ''),
+    ({ longLabel }) => longLabel,
   );
+  const labelCounts = countBy(distinctFeatures, ({ shortLabel }) => shortLabel);
+  return distinctFeatures.map(({ shortLabel, longLabel, lat, lon }) => ({
+    label: labelCounts[shortLabel] > 1 ? longLabel : shortLabel,
+    lat,
+    lon,
+  }));
+}
+
+const placesSchema = z
+  .object({ features: z.array(featureSchema) })
+  .transform(({ features }) => listPlaces(features));
 
 function roundPoint({ lat, lon }: LatLng, decimals: number): LatLng {
   return { lat: round(lat, decimals), lon: round(lon, decimals) };
