@@ -132,11 +132,20 @@ export const scenarios: Scenario[] = [
   }),
   createProScenario('trip-days-saved', 'TripDays', {
     towns: LONG_HAUL_TOWNS,
+    steps: [waitForTowns, { press: 'Use this plan' }, { waitFor: 'Done' }],
+  }),
+  createProScenario('trip-days-next-morning', 'TripDays', {
+    towns: LONG_HAUL_TOWNS,
     steps: [
+      ({ stores }) =>
+        stores.settings.getState().updateSettings({ vehicleType: 'rv' }),
+      { press: 'Decrease driving hours per day' },
+      { press: 'Decrease driving hours per day' },
+      { press: 'Decrease driving hours per day' },
       waitForTowns,
       { press: 'Use this plan' },
       { waitFor: 'Done' },
-      ({ services }) => services.clock.advanceTime(24 * HOUR_MS, HOUR_MS),
+      ({ services }) => services.clock.advanceTime(23 * HOUR_MS, HOUR_MS),
     ],
   }),
   createProScenario('trip-days-loading', 'TripDays', {

@@ -6,7 +6,7 @@ import { RoundButton } from './RoundButton';
 
 const MIN_VALUE_WIDTH = 64;
 
-interface StepperProps {
+export interface StepperProps {
   /** Completes the buttons' names: "Increase lead time". */
   name: string;
   /** The allowed values in ascending order. */

@@ -1,7 +1,9 @@
 import { compact } from 'es-toolkit';
 import { StyleSheet, View } from 'react-native';
+import type { RouteForecast } from '../../../domain/forecast/routeForecast';
 import { getPlaceName } from '../../../domain/route/itinerary';
 import type { Stop } from '../../../domain/route/types';
+import type { ScheduledDay } from '../../../domain/tripDays/scheduleDays';
 import { AppText } from '../../../shared/components/AppText';
 import { HazardStrip } from '../../../shared/components/HazardStrip';
 import { Icon } from '../../../shared/components/Icon';
@@ -28,11 +30,14 @@ import {
   spacing,
   surfaces,
 } from '../../../shared/theme';
-import type { DayForecast } from '../hooks/useDayForecasts';
 
 const SUMMARY_HEIGHT = 27;
 
-interface DayCardProps extends Pick<DayForecast, 'day' | 'forecast'> {
+interface DayCardProps {
+  day: ScheduledDay;
+  forecast: RouteForecast;
+  /** The next day to drive of a plan that is under way. */
+  isCurrent: boolean;
   onPress(): void;
 }
 
@@ -49,7 +54,7 @@ function describeStops(format: Formatter, stops: Stop[]): string | null {
     : null;
 }
 
-export function DayCard({ day, forecast, onPress }: DayCardProps) {
+export function DayCard({ day, forecast, isCurrent, onPress }: DayCardProps) {
   const format = useFormatter();
   const { t } = format;
   const now = useNow();
@@ -58,7 +63,9 @@ export function DayCard({ day, forecast, onPress }: DayCardProps) {
 
   const dayText = joinDetails(
     t('tripDays.day', { number: day.dayIndex + 1 }),
-    format.formatDayAndTime(day.departure, itinerary.origin, now),
+    day.departure <= now
+      ? t('routes.leavingNow')
+      : format.formatDayAndTime(day.departure, itinerary.origin, now),
   );
   const driveText = joinDetails(
     format.formatDuration(path.durationS),
@@ -82,7 +89,7 @@ export function DayCard({ day, forecast, onPress }: DayCardProps) {
       ]).join(', ')}
       accessibilityHint={t('tripDays.openHint')}
       onPress={onPress}
-      style={styles.card}
+      style={[styles.card, isCurrent && surfaces.selectedCard]}
     >
       <View style={styles.row}>
         <View style={styles.texts}>

@@ -2,11 +2,15 @@ import { StyleSheet, View } from 'react-native';
 import type { NightWeather } from '../../../domain/tripDays/dayWeather';
 import { NoticeLine } from '../../../shared/components/NoticeLine';
 import type { Formatter } from '../../../shared/format/createFormatter';
+import { getHazardName } from '../../../shared/format/hazardTexts';
 import { useFormatter } from '../../../shared/hooks/useFormatter';
-import { colors, spacing } from '../../../shared/theme';
+import { LEVEL_ICONS } from '../../../shared/icons';
+import { colors, levelColors, spacing } from '../../../shared/theme';
+import type { NightHazard } from '../findNightHazard';
 
 interface NightLineProps {
   weather: NightWeather;
+  hazard: NightHazard | null;
 }
 
 function describeNight(format: Formatter, weather: NightWeather): string {
@@ -28,18 +32,33 @@ function describeNight(format: Formatter, weather: NightWeather): string {
   });
 }
 
-export function NightLine({ weather }: NightLineProps) {
+export function NightLine({ weather, hazard }: NightLineProps) {
+  const format = useFormatter();
   return (
     <View style={styles.line}>
       <NoticeLine
         icon="weather-night"
         color={colors.textSecondary}
-        text={describeNight(useFormatter(), weather)}
+        text={describeNight(format, weather)}
       />
+      {hazard && (
+        <NoticeLine
+          icon={LEVEL_ICONS[hazard.level]}
+          color={levelColors[hazard.level].text}
+          text={format.t('tripDays.overnightHazard', {
+            level: format.t(`weather.level.${hazard.level}`),
+            name: getHazardName(format, hazard),
+          })}
+        />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  line: { marginTop: spacing.md, paddingHorizontal: spacing.lg },
+  line: {
+    gap: spacing.xs,
+    marginTop: spacing.md,
+    paddingHorizontal: spacing.lg,
+  },
 });

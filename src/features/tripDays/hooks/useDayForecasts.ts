@@ -1,9 +1,15 @@
 import { useCallback, useMemo } from 'react';
+import { listAlertsAtDistance } from '../../../domain/alert/effect';
+import {
+  type ForecastNeed,
+  listDepartureNeeds,
+} from '../../../domain/forecast/needs';
 import {
   computeRouteForecast,
   type RouteForecast,
 } from '../../../domain/forecast/routeForecast';
 import type { SampledRoute } from '../../../domain/route/types';
+import { type EpochMs, floorTime, HOUR_MS } from '../../../domain/time/units';
 import {
   listDayNeeds,
   type NightWeather,
@@ -21,12 +27,34 @@ import { selectSavedWeather } from '../../../store/planner/selectors';
 import type { Plan } from '../../../store/planner/types';
 import { selectRouteWeather } from '../../../store/routeWeather';
 import { useAppStore } from '../../../store/StoresProvider';
+import { isDayPast, isNightPast } from '../dayProgress';
+import { findNightHazard, type NightHazard } from '../findNightHazard';
 
 export interface DayForecast {
   day: ScheduledDay;
-  forecast: RouteForecast;
-  /** Null on the last day. */
+  /** For leaving now, once the scheduled departure has passed. Null for a past day. */
+  forecast: RouteForecast | null;
+  /** Null on the last day and for a past night. */
   nightWeather: NightWeather | null;
+  nightHazard: NightHazard | null;
+}
+
+/** A day that is due also needs the hours for leaving now, and one ahead so that they never run out. */
+function listCurrentNeeds(day: ScheduledDay, now: EpochMs): ForecastNeed[] {
+  if (isNightPast(day, now)) {
+    return [];
+  }
+  const isDue = day.departure <= now && !isDayPast(day, now);
+  return [
+    ...listDayNeeds(day),
+    ...(isDue
+      ? listDepartureNeeds(
+          day.route.points,
+          floorTime(now, HOUR_MS),
+          2 * HOUR_MS,
+        )
+      : []),
+  ];
 }
 
 /** Loads and rates the weather of each day. One alert check of `route` serves them all. */
@@ -43,26 +71,33 @@ export function useDayForecasts(
   const sources = useWeatherSources();
 
   useAlertWatch(route);
-  useForecastDemand(useCallback(() => days.flatMap(listDayNeeds), [days]));
+  useForecastDemand(
+    useCallback(
+      (time: EpochMs) => days.flatMap(day => listCurrentNeeds(day, time)),
+      [days],
+    ),
+  );
 
   return useMemo(() => {
     const { alerts } = selectRouteWeather(sources, route, savedWeather);
     return days.map(day => {
-      const { departure, night } = day;
       const weather = {
         ...selectRouteWeather(sources, day.route, savedWeather),
         alerts: sliceAlerts(alerts, day),
       };
-      const endForecast = weather.forecasts[weather.forecasts.length - 1];
+      const departure = Math.max(day.departure, now);
+      const stopForecast = weather.forecasts[weather.forecasts.length - 1];
+      const stopAlerts = listAlertsAtDistance(alerts.crossings, day.endM);
+      const night = isNightPast(day, now) ? null : day.night;
       return {
         day,
-        forecast: computeRouteForecast({
-          weather,
-          departure,
-          vehicleType,
-          now,
-        }),
-        nightWeather: night && summarizeNight(endForecast, night, vehicleType),
+        forecast: isDayPast(day, now)
+          ? null
+          : computeRouteForecast({ weather, departure, vehicleType, now }),
+        nightWeather: night && summarizeNight(stopForecast, night, vehicleType),
+        nightHazard:
+          night &&
+          findNightHazard(stopForecast, stopAlerts, night, vehicleType),
       };
     });
   }, [sources, route, savedWeather, days, vehicleType, now]);

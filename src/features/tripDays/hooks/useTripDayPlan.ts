@@ -21,7 +21,7 @@ const DEFAULT_HOURS = 8;
 /** The daily driving limit for commercial trucks in the United States. */
 const DEFAULT_TRUCK_HOURS = 11;
 
-interface TripDayPlan {
+export interface TripDayPlan {
   maxHours: number;
   days: ScheduledDay[];
   /** The name of the route, while it is saved with exactly these days. */
@@ -37,7 +37,7 @@ function getInitialDeparture(plan: Plan, now: EpochMs): EpochMs {
   const dialDeparture = selectShownDeparture(plan, now);
   return dialDeparture <= now && isPlanInProgress(plan.tripDays, now)
     ? plan.tripDays[0].departure
-    : dialDeparture;
+    : Math.max(dialDeparture, now);
 }
 
 export function useTripDayPlan(plan: Plan, route: SampledRoute): TripDayPlan {

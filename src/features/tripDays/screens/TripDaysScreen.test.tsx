@@ -36,6 +36,11 @@ async function openTripDays(setUpServices = _services => {}) {
   return app;
 }
 
+async function advanceClock(services, hours) {
+  act(() => services.clock.advanceTime(hours * HOUR_MS, hours * HOUR_MS));
+  await flushPromises();
+}
+
 const getDayName = number =>
   screen.getByRole('button', { name: new RegExp(`^Day ${number}`) }).props
     .accessibilityLabel;
@@ -89,6 +94,59 @@ describe('TripDaysScreen', () => {
       ),
     );
     expect(screen.getByText('Overnight low −7°C, snow')).toBeOnTheScreen();
+  });
+
+  it('names an alert at the overnight stop that starts after the arrival', async () => {
+    const alert = buildAlert({
+      startKm: 390,
+      endKm: 410,
+      onset: NOW + 12 * HOUR_MS,
+      ends: NOW + 16 * HOUR_MS,
+    });
+    await openTripDays(({ alertFeed }) => alertFeed.setAlerts([alert]));
+    expect(
+      screen.getByText('Danger overnight · High Wind Warning'),
+    ).toBeOnTheScreen();
+  });
+
+  it('names high wind in a dry night', async () => {
+    await openTripDays(({ forecastSource }) =>
+      forecastSource.setWeather((_point, time) =>
+        time === NOW + 18 * HOUR_MS ? { gustKmh: 100 } : {},
+      ),
+    );
+    expect(screen.getByText('Caution overnight · High wind')).toBeOnTheScreen();
+  });
+
+  it('moves every day with the start time', async () => {
+    await openTripDays();
+    await pressControl('Increase start time');
+    expect(getDayName(2)).toMatch(/^Day 2 · Tomorrow 09:00/);
+  });
+
+  it('forecasts a day for leaving now once its departure has passed', async () => {
+    const { services } = await openTripDays(({ forecastSource }) =>
+      forecastSource.setWeather((_point, time) =>
+        time >= NOW + 27 * HOUR_MS ? { precipMmH: 9 } : {},
+      ),
+    );
+    await advanceClock(services, 27);
+    expect(getDayName(2)).toMatch(/^Day 2 · Leaving now.*Caution, Heavy rain/);
+  });
+
+  it('shows no weather for a past day', async () => {
+    const { services } = await openTripDays(({ geocoder }) =>
+      geocoder.setFailure('server'),
+    );
+    await advanceClock(services, 23);
+    expect(getDayName(1)).toBe('Day 1 · Km 0 → Km 400, in the past');
+  });
+
+  it('plans again from the first day on request', async () => {
+    const { services } = await openTripDays();
+    await advanceClock(services, 23);
+    await pressControl('Plan again from day 1');
+    expect(getDayName(2)).toMatch(/^Day 2 · Tomorrow 07:00/);
   });
 
   it('says that a day beyond the forecast has no data', async () => {

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlatList, StyleSheet, View } from 'react-native';
 import type { SampledRoute } from '../../../domain/route/types';
-import { HOUR_MS } from '../../../domain/time/units';
 import type { ScheduledDay } from '../../../domain/tripDays/scheduleDays';
 import { Button } from '../../../shared/components/Button';
 import { NoticeLine } from '../../../shared/components/NoticeLine';
@@ -19,14 +18,13 @@ import { colors, spacing } from '../../../shared/theme';
 import { selectPlannedRoute } from '../../../store/planner/selectors';
 import type { Plan } from '../../../store/planner/types';
 import { DayCard } from '../components/DayCard';
-import { HoursCard } from '../components/HoursCard';
 import { NightLine } from '../components/NightLine';
+import { PastDayRow } from '../components/PastDayRow';
+import { PlanControls } from '../components/PlanControls';
+import { isDayPast } from '../dayProgress';
 import { useDayForecasts } from '../hooks/useDayForecasts';
 import { useTripDayPlan } from '../hooks/useTripDayPlan';
 import { useWholeRoutePlan } from '../hooks/useWholeRoutePlan';
-
-/** A first departure this far in the past gets a button that moves it to now. */
-const MIN_RESTART_AGE_MS = HOUR_MS / 4;
 
 export function TripDaysScreen() {
   const { plan, openDay } = useWholeRoutePlan();
@@ -49,25 +47,39 @@ function DayList({ plan, route, onOpenDay }: DayListProps) {
   const { days, savedRouteName } = dayPlan;
   const dayForecasts = useDayForecasts(plan, route, days);
 
+  const isUnderWay = isDayPast(days[0], now);
+  const currentDay = isUnderWay && days.find(day => !isDayPast(day, now));
+
   const listHeader = (
     <View style={styles.listHeader}>
-      <HoursCard
-        hours={dayPlan.maxHours}
-        dayCount={days.length}
-        onChange={dayPlan.setMaxHours}
+      {!isUnderWay && <PlanControls dayPlan={dayPlan} />}
+      <WeatherFailureRow
+        summaries={dayForecasts.flatMap(
+          ({ forecast }) => forecast?.summary ?? [],
+        )}
       />
-      {now - days[0].departure >= MIN_RESTART_AGE_MS && (
+    </View>
+  );
+
+  const listFooter = (
+    <>
+      {isUnderWay && (
         <Button
           variant="link"
           icon="restart"
-          label={t('tripDays.replanFromNow')}
+          label={t('tripDays.restart')}
           onPress={() => dayPlan.setFirstDeparture(now)}
         />
       )}
-      <WeatherFailureRow
-        summaries={dayForecasts.map(({ forecast }) => forecast.summary)}
-      />
-    </View>
+      {days.length === 1 && (
+        <StatusMessage
+          tone="none"
+          icon="weather-sunset"
+          title={t('tripDays.fitsInOneDay.title')}
+          message={t('tripDays.fitsInOneDay.message')}
+        />
+      )}
+    </>
   );
 
   const footer =
@@ -112,24 +124,24 @@ function DayList({ plan, route, onOpenDay }: DayListProps) {
         keyExtractor={({ day }) => String(day.dayIndex)}
         contentContainerStyle={screenStyles.content}
         ListHeaderComponent={listHeader}
-        ListFooterComponent={
-          days.length === 1 ? (
-            <StatusMessage
-              tone="none"
-              icon="weather-sunset"
-              title={t('tripDays.fitsInOneDay.title')}
-              message={t('tripDays.fitsInOneDay.message')}
-            />
-          ) : null
-        }
-        renderItem={({ item: { day, forecast, nightWeather } }) => (
+        ListFooterComponent={listFooter}
+        renderItem={({
+          item: { day, forecast, nightWeather, nightHazard },
+        }) => (
           <>
-            <DayCard
-              day={day}
-              forecast={forecast}
-              onPress={() => onOpenDay(day)}
-            />
-            {nightWeather && <NightLine weather={nightWeather} />}
+            {forecast ? (
+              <DayCard
+                day={day}
+                forecast={forecast}
+                isCurrent={day === currentDay}
+                onPress={() => onOpenDay(day)}
+              />
+            ) : (
+              <PastDayRow day={day} onPress={() => onOpenDay(day)} />
+            )}
+            {nightWeather && (
+              <NightLine weather={nightWeather} hazard={nightHazard} />
+            )}
           </>
         )}
       />
