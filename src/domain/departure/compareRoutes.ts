@@ -41,7 +41,7 @@ export function listDistinctRoadNames(
   });
 }
 
-function isFullyKnown({ summary }: RouteForecast): boolean {
+export function isFullyKnown({ summary }: RouteForecast): boolean {
   return (
     !summary.isIncomplete &&
     ['checked', 'notCovered'].includes(summary.alertCheckState)

@@ -1,6 +1,7 @@
 import { compact } from 'es-toolkit';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { isFullyKnown } from '../../../domain/departure/compareRoutes';
 import type { DepartureCandidate } from '../../../domain/departure/rankDepartures';
 import type { RouteWeather } from '../../../domain/forecast/routeWeather';
 import { AppText } from '../../../shared/components/AppText';
@@ -54,7 +55,7 @@ export const CandidateCard = memo(function CandidateCardView({
     describeSummary(format, summary),
   );
   const scoreKey = summary.isIncomplete ? 'partialScoreLabel' : 'scoreLabel';
-  const bestText = isFirst && !summary.isIncomplete && t('bestDeparture.best');
+  const bestText = isFirst && isFullyKnown(forecast) && t('bestDeparture.best');
   return (
     <Touchable
       role="radio"

@@ -23,7 +23,7 @@ import { ScoreBar } from './ScoreBar';
 
 /** A lower maximum would draw one advisory as a full bar. */
 const MIN_AXIS_SCORE = 10;
-const AXIS_LABEL_FRACTIONS = [0, 1 / 3, 2 / 3, 1];
+const AXIS_LABEL_FRACTIONS = [0, 0.5, 1];
 /** A drag selects once it has moved this far sideways; before that the list can scroll. */
 const DRAG_THRESHOLD = 8;
 

@@ -81,6 +81,13 @@ describe('BestDepartureScreen', () => {
     );
   });
 
+  it('calls no departure the best while alerts are not checked', async () => {
+    await openBestDeparture(({ alertFeed }) => alertFeed.setFailure('server'));
+    expect(getFirstCardName()).toMatch(
+      /^Today 08:00, score 0.*Alerts not checked$/,
+    );
+  });
+
   it('ranks nothing until a failed forecast loads', async () => {
     const { services } = await openBestDeparture(({ forecastSource }) =>
       forecastSource.setFailure('server'),
