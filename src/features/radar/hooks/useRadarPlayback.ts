@@ -26,8 +26,9 @@ export function useRadarPlayback(frames: RadarFrame[]): RadarPlayback {
   const [isPlayRequested, setIsPlayRequested] = useState(false);
 
   const latestFrame = findLatestFrame(frames);
+  // A long pause in the background leaves `selectedTime` before the history.
   const frame =
-    selectedTime === null
+    selectedTime === null || selectedTime < (frames.at(0)?.time ?? 0)
       ? latestFrame
       : findNearestFrame(frames, selectedTime);
   const isPlaying = isPlayRequested && isActive && frames.length > 1;

@@ -73,6 +73,15 @@ describe('Radar frames', () => {
     expect(listVisibleRadarTiles()).toEqual(['primary 14:50Z']);
   });
 
+  it('return to the latest observation once the paused frame has left the history', async () => {
+    await openRadar({ services });
+    adjustScrubber('decrement');
+
+    await advanceClock(180);
+
+    expect(getTimestamp('11:00')).toBeOnTheScreen();
+  });
+
   it('after the latest observation are labelled as a forecast', async () => {
     primary.setNowcastLength(HOUR_MS);
     await openRadar({ services });
