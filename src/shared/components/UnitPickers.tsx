@@ -6,7 +6,7 @@ import { spacing, surfaces } from '../theme';
 import { AppText } from './AppText';
 import { SegmentedControl } from './SegmentedControl';
 
-const CONTROL_WIDTH = 136;
+const CONTROL_WIDTH = 120;
 
 export function UnitPickers() {
   const { t } = useTranslation();
@@ -54,7 +54,12 @@ export function UnitPickers() {
 
 const styles = StyleSheet.create({
   card: { ...surfaces.card, gap: spacing.md, padding: spacing.lg },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  name: { flex: 1 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+  name: { flexGrow: 1 },
   control: { width: CONTROL_WIDTH },
 });

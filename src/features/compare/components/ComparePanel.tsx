@@ -60,5 +60,5 @@ const styles = StyleSheet.create({
     paddingTop: spacing.lg,
     paddingBottom: spacing.xs,
   },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  footer: { paddingTop: spacing.sm, paddingHorizontal: spacing.lg },
 });

@@ -64,7 +64,8 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.sm,
   },
   skeleton: { flex: 1 },
 });

@@ -7,9 +7,7 @@ import { Button } from '../../../shared/components/Button';
 import { MapCredits } from '../../../shared/components/map/MapCredits';
 import { MapOverlayLayout } from '../../../shared/components/map/MapOverlayLayout';
 import { RouteMap } from '../../../shared/components/map/RouteMap';
-import { NoticeLine } from '../../../shared/components/NoticeLine';
 import { StatusMessage } from '../../../shared/components/StatusMessage';
-import { WeatherFailureRow } from '../../../shared/components/WeatherFailureRow';
 import { joinDetails } from '../../../shared/format/createFormatter';
 import { useFormatter } from '../../../shared/hooks/useFormatter';
 import { useNow } from '../../../shared/hooks/useNow';
@@ -22,6 +20,7 @@ import {
 import { useAppStore, useStores } from '../../../store/StoresProvider';
 import { buildOptionsScene } from '../buildOptionsScene';
 import { ComparePanel } from '../components/ComparePanel';
+import { OptionNotices } from '../components/OptionNotices';
 import { OptionRow, OptionRowSkeleton } from '../components/OptionRow';
 import { useAlternativeRoutes } from '../hooks/useAlternativeRoutes';
 import { useComparedRoutes } from '../hooks/useComparedRoutes';
@@ -92,24 +91,13 @@ function Comparison({ plannedRoute }: { plannedRoute: SampledRoute }) {
         onPress={alternatives.retryRouting}
       />
     ) : (
-      <>
-        {status === 'ready' && options.length === 1 && (
-          <NoticeLine
-            icon="information-outline"
-            text={t('compare.onlyOneRoute')}
-          />
-        )}
-        <WeatherFailureRow
-          summaries={options.map(({ forecast }) => forecast.summary)}
-        />
-        <Button
-          label={t(isPlanned ? 'compare.keep' : 'compare.use', {
-            name: selected.name,
-          })}
-          disabled={status === 'loading'}
-          onPress={confirmSelection}
-        />
-      </>
+      <Button
+        label={t(isPlanned ? 'compare.keep' : 'compare.use', {
+          name: selected.name,
+        })}
+        disabled={status === 'loading'}
+        onPress={confirmSelection}
+      />
     );
 
   return (
@@ -145,6 +133,7 @@ function Comparison({ plannedRoute }: { plannedRoute: SampledRoute }) {
             onSelect={({ route }) => setSelectedKey(route.pathKey)}
           />
         )}
+        {status === 'ready' && <OptionNotices options={options} />}
         {status === 'failed' && (
           <StatusMessage
             icon="map-marker-off-outline"

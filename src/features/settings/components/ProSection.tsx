@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { NoticeLine } from '../../../shared/components/NoticeLine';
 import { colors } from '../../../shared/theme';
 import { useAppStore } from '../../../store/StoresProvider';
@@ -9,8 +10,13 @@ import { SettingsSection } from './SettingsSection';
 export function ProSection() {
   const { t } = useTranslation();
   const isPro = useAppStore('settings', state => state.isPro);
-  const { isRestoring, restoreResult, openPurchaseSheet, restorePurchase } =
-    useAppStore('billing', state => state);
+  const {
+    isRestoring,
+    restoreResult,
+    purchaseStatus,
+    openPurchaseSheet,
+    restorePurchase,
+  } = useAppStore('billing', state => state);
   return (
     <SettingsSection title={t('billing.title')}>
       <SettingsCard>
@@ -31,11 +37,16 @@ export function ProSection() {
           />
         )}
       </SettingsCard>
+      {purchaseStatus === 'pending' && (
+        <NoticeLine icon="timer-sand" text={t('billing.pending')} />
+      )}
       {restoreResult && (
-        <NoticeLine
-          icon="information-outline"
-          text={t(`billing.restoreResult.${restoreResult}`)}
-        />
+        <View role="status" aria-live="polite">
+          <NoticeLine
+            icon="information-outline"
+            text={t(`billing.restoreResult.${restoreResult}`)}
+          />
+        </View>
       )}
     </SettingsSection>
   );

@@ -1,4 +1,3 @@
-import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../shared/components/AppText';
 import { Icon } from '../../../shared/components/Icon';
@@ -17,8 +16,6 @@ interface SettingsRowProps {
   isExternalLink?: boolean;
   /** Makes the row a switch with this state. */
   isOn?: boolean;
-  /** A control at the row's end. */
-  children?: ReactNode;
 }
 
 export function SettingsRow({
@@ -29,7 +26,6 @@ export function SettingsRow({
   onPress,
   isExternalLink,
   isOn,
-  children,
 }: SettingsRowProps) {
   const content = (
     <>
@@ -42,7 +38,6 @@ export function SettingsRow({
           </AppText>
         )}
       </View>
-      {children}
     </>
   );
   if (!onPress) {

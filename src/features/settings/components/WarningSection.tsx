@@ -5,7 +5,7 @@ import {
 } from '../../../domain/settings/types';
 import { MINUTE_S } from '../../../domain/time/units';
 import { NoticeLine } from '../../../shared/components/NoticeLine';
-import { Stepper } from '../../../shared/components/Stepper';
+import { StepperRow } from '../../../shared/components/StepperRow';
 import { useExternalApps } from '../../../shared/hooks/useExternalApps';
 import { useFormatter } from '../../../shared/hooks/useFormatter';
 import { useAppStore } from '../../../store/StoresProvider';
@@ -35,15 +35,14 @@ export function WarningSection() {
   return (
     <SettingsSection title={t('settings.warnings.title')}>
       <SettingsCard>
-        <SettingsRow title={t('settings.warnings.leadTime')}>
-          <Stepper
-            name={t('settings.warnings.leadTimeName')}
-            values={LEAD_MINUTES}
-            value={leadMinutes}
-            valueText={formatDuration(leadMinutes * MINUTE_S)}
-            onChange={value => updateSettings({ leadMinutes: value })}
-          />
-        </SettingsRow>
+        <StepperRow
+          title={t('settings.warnings.leadTime')}
+          name={t('settings.warnings.leadTimeName')}
+          values={LEAD_MINUTES}
+          value={leadMinutes}
+          valueText={formatDuration(leadMinutes * MINUTE_S)}
+          onChange={value => updateSettings({ leadMinutes: value })}
+        />
         <SettingsRow
           title={t('settings.warnings.haptics')}
           detail={t('settings.warnings.hapticsDetail')}

@@ -47,6 +47,15 @@ test('restoring a purchase activates Pro', async () => {
   expect(screen.getByText('Milecast Pro is active')).toBeOnTheScreen();
 });
 
+test('a pending purchase is shown after its sheet is closed', async () => {
+  const { services } = await renderSettings();
+  services.billing.setPurchaseResult('pending');
+  await pressControl(/^Get Milecast Pro/);
+  await pressControl(/^Get Pro/);
+  await pressControl('Not now');
+  expect(screen.getByText(/^Your purchase is waiting/)).toBeOnTheScreen();
+});
+
 describe('deleting all data', () => {
   async function deleteAllData() {
     const app = await renderSettings();
