@@ -1,5 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { VEHICLE_LIMITS } from '../../../domain/hazard/rules';
+import {
+  RAIN_DANGER_FACTOR,
+  VEHICLE_LIMITS,
+} from '../../../domain/hazard/rules';
 import type { Level } from '../../../domain/hazard/types';
 import { AppText } from '../../../shared/components/AppText';
 import { LevelBadge } from '../../../shared/components/LevelBadge';
@@ -73,6 +76,12 @@ export function VehicleSection() {
               {
                 level: 'caution',
                 value: formatPrecipitation(limits.heavyRainMmH),
+              },
+              {
+                level: 'danger',
+                value: formatPrecipitation(
+                  limits.heavyRainMmH * RAIN_DANGER_FACTOR,
+                ),
               },
             ]}
           />

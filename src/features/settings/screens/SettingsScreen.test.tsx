@@ -14,6 +14,11 @@ test('the limits follow the chosen vehicle', async () => {
   expect(screen.getByText('Danger 45 km/h')).toBeOnTheScreen();
 });
 
+test('heavy rain is danger from twice its caution rate', async () => {
+  await renderSettings({ vehicleType: 'rv' });
+  expect(screen.getByText('Danger 12 mm/h')).toBeOnTheScreen();
+});
+
 test('the lead time rises in steps of 5 minutes', async () => {
   const { stores } = await renderSettings();
   await pressControl('Increase lead time');
