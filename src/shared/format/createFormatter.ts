@@ -1,5 +1,6 @@
-import { compact } from 'es-toolkit';
+import { compact, memoize } from 'es-toolkit';
 import type { TFunction } from 'i18next';
+import QuickLRU from 'quick-lru';
 import { getPlaceName } from '../../domain/route/itinerary';
 import type { Itinerary } from '../../domain/route/types';
 import type { LocalePreferences } from '../../services/locale/DeviceLocale';
@@ -10,16 +11,28 @@ import {
   type Units,
 } from './createUnitFormatter';
 
+const MAX_CACHED_TEXT_COUNT = 1000;
+
 /** Turns stored metric and UTC values into text, for every screen and surface. */
 export interface Formatter extends UnitFormatter, TimeFormatter {
   t: TFunction;
 }
 
+/** An i18next lookup costs far more than a cache read, and rows and widget timelines repeat their texts. */
+function memoizeTranslator(translate: TFunction): TFunction {
+  const getText = memoize((args: Parameters<TFunction>) => translate(...args), {
+    getCacheKey: JSON.stringify,
+    cache: new QuickLRU({ maxSize: MAX_CACHED_TEXT_COUNT }),
+  });
+  return ((...args: Parameters<TFunction>) => getText(args)) as TFunction;
+}
+
 export function createFormatter(
   units: Units,
   locale: LocalePreferences,
-  t: TFunction,
+  translate: TFunction,
 ): Formatter {
+  const t = memoizeTranslator(translate);
   return {
     t,
     ...createUnitFormatter(units, t),

@@ -1,4 +1,5 @@
 import { compact } from 'es-toolkit';
+import type { RouteForecast } from '../../domain/forecast/routeForecast';
 import type { StripSegment } from '../../domain/hazard/strip';
 import type { DisplayLevel } from '../../domain/hazard/types';
 import type { Route } from '../../domain/route/types';
@@ -10,7 +11,6 @@ import {
   getSummaryLevelText,
   listSummaryNotices,
 } from './summaryTexts';
-import type { SavedRouteForecast } from '../hooks/useSavedForecast';
 
 export interface RouteCardContent {
   level: DisplayLevel;
@@ -22,7 +22,9 @@ export interface RouteCardContent {
   notices: string[];
 }
 
-interface CardState extends SavedRouteForecast {
+interface CardState {
+  forecast: RouteForecast | null;
+  isOutOfDate: boolean;
   isOnline: boolean;
   now: EpochMs;
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useMemo } from 'react';
 import { listDialNeeds } from '../../domain/forecast/needs';
 import type { RouteForecast } from '../../domain/forecast/routeForecast';
@@ -33,8 +34,10 @@ export function usePlannedForecast(isEnabled = true): PlannedForecast {
     isEnabled ? selectPlannedRoute(plan) : null,
   );
   const committedDeparture = useAppStore('planner', plan => plan.departure);
+  // A screen below the top of the stack skips the dial's steps.
+  const isFocused = useIsFocused();
   const departure = useAppStore('planner', plan =>
-    selectShownDeparture(plan, now),
+    isFocused ? selectShownDeparture(plan, now) : plan.departure ?? now,
   );
   const savedForecasts = useAppStore('routes', state => state.savedForecasts);
   const savedWeather = useAppStore('planner', plan =>

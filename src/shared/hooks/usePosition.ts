@@ -4,7 +4,10 @@ import { useAppStore } from '../../store/StoresProvider';
 import { useIsScreenActive } from './useIsScreenActive';
 import { useRecentPosition } from './useRecentPosition';
 
-/** Runs location while the screen is visible. Null without the permission or a recent fix. */
+/**
+ * Runs location while the screen is visible. Null without the permission or a
+ * recent fix, and on a hidden screen, which a trip's positions must not re-render.
+ */
 export function usePosition(): Position | null {
   const isActive = useIsScreenActive();
   const trackPosition = useAppStore('location', state => state.trackPosition);
@@ -12,5 +15,5 @@ export function usePosition(): Position | null {
     () => (isActive ? trackPosition('screen') : undefined),
     [isActive, trackPosition],
   );
-  return useRecentPosition();
+  return useRecentPosition(isActive);
 }

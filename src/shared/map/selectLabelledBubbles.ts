@@ -71,12 +71,12 @@ export function selectLabelledBubbles(
   for (const bubble of candidates) {
     const point = projectPoint(bubble, viewport);
     const spacing = bubble.level === 'none' ? PLAIN_PILL_SPACING : 1;
-    if (
-      labelled.length < MAX_PILL_COUNT &&
-      !occupied.some(other => arePillsTooClose(point, other, spacing))
-    ) {
+    if (!occupied.some(other => arePillsTooClose(point, other, spacing))) {
       labelled.push(bubble);
       occupied.push(point);
+    }
+    if (labelled.length === MAX_PILL_COUNT) {
+      break;
     }
   }
   return labelled.sort((first, second) => first.index - second.index);

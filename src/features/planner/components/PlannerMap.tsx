@@ -1,8 +1,7 @@
 import { compact } from 'es-toolkit';
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import type { DistanceRange } from '../../../domain/alert/types';
 import type { RouteForecast } from '../../../domain/forecast/routeForecast';
 import type { LatLng } from '../../../domain/geo/types';
 import type { SampledRoute } from '../../../domain/route/types';
@@ -18,6 +17,7 @@ import { buildPlaceScene } from '../../../shared/map/routeScene';
 import { sizes, spacing } from '../../../shared/theme';
 import { useAppStore } from '../../../store/StoresProvider';
 import { usePlannerCamera } from '../hooks/usePlannerCamera';
+import type { MapSelection } from '../hooks/useSelection';
 
 /** Room around the route for pills above it, and for names, credits and buttons below it. */
 const ROUTE_MARGIN = { top: 46, side: 44, bottom: 76 };
@@ -45,11 +45,6 @@ function getCameraPadding(
   };
 }
 
-/** The selected bubble, and the stretch of road that the map shows for it. */
-export interface MapSelection extends DistanceRange {
-  bubbleIndex: number;
-}
-
 interface PlannerMapProps {
   route: SampledRoute | null;
   forecast: RouteForecast | null;
@@ -61,82 +56,90 @@ interface PlannerMapProps {
   onMapPress(): void;
 }
 
-export function PlannerMap({
-  route,
-  forecast,
-  selection,
-  topInset,
-  bottomInset,
-  onBubblePress,
-  onMapPress,
-}: PlannerMapProps) {
-  const { t } = useTranslation();
-  const position = usePosition();
-  const [isRadarOn, setIsRadarOn] = useState(false);
-  const [center, setCenter] = useState<LatLng | null>(null);
-  const radar = useRadarLayer({ isOn: isRadarOn, center });
-  const origin = useAppStore('planner', plan => plan.origin);
-  const destination = useAppStore('planner', plan => plan.destination);
-  const endpoints = useMemo(
-    () => compact([origin, destination]),
-    [origin, destination],
-  );
-  const underlay = useMemo(
-    () =>
-      route
-        ? radar.scene
-        : mergeScenes(compact([radar.scene, buildPlaceScene(endpoints)])),
-    [route, radar.scene, endpoints],
-  );
-  const { height } = useWindowDimensions();
-  const padding = useMemo(
-    () => getCameraPadding(height, topInset, bottomInset),
-    [height, topInset, bottomInset],
-  );
-  const { camera, holdCamera, recenter } = usePlannerCamera({
+export const PlannerMap = memo(
+  ({
     route,
-    endpoints,
-    focus: selection,
-    padding,
-  });
+    forecast,
+    selection,
+    topInset,
+    bottomInset,
+    onBubblePress,
+    onMapPress,
+  }: PlannerMapProps) => {
+    const { t } = useTranslation();
+    const position = usePosition();
+    const [isRadarOn, setIsRadarOn] = useState(false);
+    const [center, setCenter] = useState<LatLng | null>(null);
+    const radar = useRadarLayer({ isOn: isRadarOn, center });
+    const origin = useAppStore('planner', plan => plan.origin);
+    const destination = useAppStore('planner', plan => plan.destination);
+    const endpoints = useMemo(
+      () => compact([origin, destination]),
+      [origin, destination],
+    );
+    const underlay = useMemo(
+      () =>
+        route
+          ? radar.scene
+          : mergeScenes(compact([radar.scene, buildPlaceScene(endpoints)])),
+      [route, radar.scene, endpoints],
+    );
+    const { height } = useWindowDimensions();
+    const [chipHeight, setChipHeight] = useState(0);
+    const padding = useMemo(
+      () => getCameraPadding(height, topInset + chipHeight, bottomInset),
+      [height, topInset, chipHeight, bottomInset],
+    );
+    const { camera, holdCamera, recenter } = usePlannerCamera({
+      route,
+      endpoints,
+      focus: selection,
+      padding,
+    });
 
-  return (
-    <>
-      <RouteMap
-        route={route}
-        forecast={forecast}
-        underlay={underlay}
-        camera={camera}
-        position={position}
-        labelledBubbles={forecast?.bubbles}
-        selectedBubbleIndex={selection?.bubbleIndex}
-        onBubblePress={onBubblePress}
-        onMapPress={onMapPress}
-        onUserMove={holdCamera}
-        onViewportChange={viewport => setCenter(viewport.center)}
-      />
-      <View style={[styles.overlay, { top: topInset, bottom: bottomInset }]}>
-        <RadarChip view={radar.view} />
-        <View style={styles.controls}>
-          <MapCredits weatherCredit={radar.credit} />
-          <View style={styles.buttons}>
-            <RoundButton
-              label={t('planner.radar')}
-              icon="radar"
-              isOn={isRadarOn}
-              onPress={() => setIsRadarOn(!isRadarOn)}
-            />
-            <RoundButton
-              label={t('planner.recenter')}
-              icon="crosshairs-gps"
-              onPress={recenter}
-            />
+    return (
+      <>
+        <RouteMap
+          route={route}
+          forecast={forecast}
+          underlay={underlay}
+          camera={camera}
+          position={position}
+          labelledBubbles={forecast?.bubbles}
+          selectedBubbleIndex={selection?.bubbleIndex}
+          onBubblePress={onBubblePress}
+          onMapPress={onMapPress}
+          onUserMove={holdCamera}
+          onViewportChange={viewport => setCenter(viewport.center)}
+        />
+        <View style={[styles.overlay, { top: topInset, bottom: bottomInset }]}>
+          <View
+            style={styles.chip}
+            onLayout={event => setChipHeight(event.nativeEvent.layout.height)}
+          >
+            <RadarChip view={radar.view} />
+          </View>
+          <View style={styles.controls}>
+            <MapCredits weatherCredit={radar.credit} />
+            <View style={styles.buttons}>
+              <RoundButton
+                label={t('planner.radar')}
+                icon="radar"
+                isOn={isRadarOn}
+                onPress={() => setIsRadarOn(!isRadarOn)}
+              />
+              <RoundButton
+                label={t('planner.recenter')}
+                icon="crosshairs-gps"
+                onPress={recenter}
+              />
+            </View>
           </View>
         </View>
-      </View>
-    </>
-  );
-}
+      </>
+    );
+  },
+);
 
 const styles = StyleSheet.create({
   overlay: {
@@ -147,6 +150,7 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
     pointerEvents: 'box-none',
   },
+  chip: { pointerEvents: 'none' },
   controls: {
     flexDirection: 'row',
     alignItems: 'flex-end',

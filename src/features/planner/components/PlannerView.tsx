@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import {
   KeyboardAvoidingView,
   StyleSheet,
@@ -6,8 +6,6 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import type { Hazard } from '../../../domain/hazard/hazards';
-import type { SampledRoute } from '../../../domain/route/types';
 import { AlertBanners } from '../../../shared/components/AlertBanners';
 import { BottomPanel } from '../../../shared/components/BottomPanel';
 import { usePlannedForecast } from '../../../shared/hooks/usePlannedForecast';
@@ -15,10 +13,12 @@ import { useRouteRefresh } from '../../../shared/hooks/useRouteRefresh';
 import { colors, spacing } from '../../../shared/theme';
 import { useIsCompact } from '../hooks/useIsCompact';
 import { useSavedRoute } from '../hooks/useSavedRoute';
+import { useSelection } from '../hooks/useSelection';
 import { useSheetState } from '../hooks/useSheetState';
 import { BubbleSheet } from './detail/BubbleSheet';
+import { HideableLayer } from './HideableLayer';
 import { LeaveGuard } from './LeaveGuard';
-import { type MapSelection, PlannerMap } from './PlannerMap';
+import { PlannerMap } from './PlannerMap';
 import { RoutingPanel } from './RoutingPanel';
 import { type EndpointQuery, EndpointSearch } from './search/EndpointSearch';
 import { ForecastSheet } from './sheet/ForecastSheet';
@@ -28,27 +28,6 @@ const INITIAL_TOP_HEIGHT = 140;
 const INITIAL_PANEL_HEIGHT = 200;
 const DETAIL_HEIGHT = 424;
 const MAX_DETAIL_HEIGHT_RATIO = 0.56;
-
-/** A selection holds only for the route that it was made on. */
-function useSelection(route: SampledRoute | null) {
-  const [stored, setStored] = useState<
-    (MapSelection & { route: SampledRoute | null }) | null
-  >(null);
-  const selectBubble = useCallback(
-    (bubbleIndex: number) => {
-      const distanceM = route?.points[bubbleIndex].distanceFromStartM ?? 0;
-      setStored({ route, bubbleIndex, startM: distanceM, endM: distanceM });
-    },
-    [route],
-  );
-  return {
-    selection: stored?.route === route ? stored : null,
-    selectBubble,
-    selectHazard: ({ peakBubble, startM, endM }: Hazard) =>
-      setStored({ route, bubbleIndex: peakBubble.index, startM, endM }),
-    clearSelection: () => setStored(null),
-  };
-}
 
 /** The plan on the map, with the search card above it and one panel below it. */
 export function PlannerView() {
@@ -100,26 +79,28 @@ export function PlannerView() {
         </View>
       );
     }
-    if (selection) {
-      return (
-        <BubbleSheet
-          forecast={forecast}
-          index={selection.bubbleIndex}
-          height={detailHeight}
-          onSelect={selectBubble}
-          onClose={clearSelection}
-        />
-      );
-    }
     return (
-      <ForecastSheet
-        route={route}
-        weather={weather}
-        forecast={forecast}
-        sheet={sheet}
-        onHazardPress={selectHazard}
-        onBubblePress={selectBubble}
-      />
+      <>
+        <HideableLayer isHidden={selection !== null}>
+          <ForecastSheet
+            route={route}
+            weather={weather}
+            forecast={forecast}
+            sheet={sheet}
+            onHazardPress={selectHazard}
+            onBubblePress={selectBubble}
+          />
+        </HideableLayer>
+        {selection && (
+          <BubbleSheet
+            forecast={forecast}
+            index={selection.bubbleIndex}
+            height={detailHeight}
+            onSelect={selectBubble}
+            onClose={clearSelection}
+          />
+        )}
+      </>
     );
   }
 

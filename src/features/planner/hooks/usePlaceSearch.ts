@@ -2,6 +2,7 @@ import { uniqBy } from 'es-toolkit';
 import { useEffect, useState } from 'react';
 import { parseCoordinates } from '../../../domain/route/parseCoordinates';
 import type { Place } from '../../../domain/route/types';
+import { subscribeToFlag } from '../../../store/deviceStore';
 import { useStores } from '../../../store/StoresProvider';
 
 const DEBOUNCE_DELAY_MS = 400;
@@ -34,11 +35,14 @@ function getLocalResult(query: string): SearchResult | null {
   return place && { status: 'coordinates', places: [place] };
 }
 
-/** Searches for `text` once typing pauses. A new `text` cancels the request in flight. */
+/**
+ * Searches for `text` once typing pauses, and after a failure again when the
+ * network returns. A new `text` cancels the request in flight.
+ */
 export function usePlaceSearch(
   text: string,
 ): SearchResult & { retrySearch(): void } {
-  const { services, planner, location } = useStores();
+  const { services, device, planner, location } = useStores();
   const [response, setResponse] = useState<
     (SearchResult & { query: string }) | null
   >(null);
@@ -82,6 +86,15 @@ export function usePlaceSearch(
       controller.abort();
     };
   }, [query, isPending, services, planner, location]);
+
+  const hasFailed = result?.status === 'failed';
+  useEffect(
+    () =>
+      hasFailed
+        ? subscribeToFlag(device, 'isOnline', () => setResponse(null))
+        : undefined,
+    [hasFailed, device],
+  );
 
   return {
     status: result?.status ?? 'searching',

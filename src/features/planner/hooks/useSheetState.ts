@@ -1,6 +1,6 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 
-/** In the order of the sheet's snap points: the summary alone, with the dial and actions, everything. */
+/** In the order of the sheet's snap points: the summary alone, with the dial and actions, with the list. */
 export const SHEET_POSITIONS = ['summary', 'controls', 'expanded'] as const;
 
 type SheetPosition = (typeof SHEET_POSITIONS)[number];
@@ -16,15 +16,18 @@ export interface SheetState {
   setHeight(position: keyof SheetHeights, height: number): void;
 }
 
-/** Outlives the sheet, so that it returns from a search or a bubble as it was left. */
+/** Outlives the sheet, so that it returns from a search as it was left. */
 export function useSheetState(): SheetState {
   const [position, setPosition] = useState<SheetPosition>('controls');
   const [heights, setHeights] = useState(INITIAL_HEIGHTS);
-  return {
-    position,
-    heights,
-    setPosition,
-    setHeight: (measuredPosition, height) =>
-      setHeights(previous => ({ ...previous, [measuredPosition]: height })),
-  };
+  return useMemo(
+    () => ({
+      position,
+      heights,
+      setPosition,
+      setHeight: (measuredPosition, height) =>
+        setHeights(previous => ({ ...previous, [measuredPosition]: height })),
+    }),
+    [position, heights],
+  );
 }

@@ -55,7 +55,7 @@ test('each place keeps its own arrival time after an overnight stop', async () =
 
   expect(
     screen.getAllByText(/^Arrive/).map(text => text.props.children),
-  ).toEqual(['Arrive 09:00', 'Arrive 22:00', 'Arrive 23:10']);
+  ).toEqual(['Arrive 09:00 · leave 21:00', 'Arrive 22:00', 'Arrive 23:10']);
 });
 
 test('at 10 stops a message replaces the search', async () => {

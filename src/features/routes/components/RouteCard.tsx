@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Route } from '../../../domain/route/types';
 import { AppText } from '../../../shared/components/AppText';
@@ -10,9 +11,7 @@ import {
   formatEndpoints,
   joinDetails,
 } from '../../../shared/format/createFormatter';
-import { useFormatter } from '../../../shared/hooks/useFormatter';
-import { useNow } from '../../../shared/hooks/useNow';
-import { useSavedForecast } from '../../../shared/hooks/useSavedForecast';
+import { useRouteCard } from '../../../shared/hooks/useRouteCard';
 import {
   colors,
   sizes,
@@ -21,7 +20,6 @@ import {
   typography,
 } from '../../../shared/theme';
 import { useAppStore } from '../../../store/StoresProvider';
-import { describeRouteCard } from '../../../shared/format/describeRouteCard';
 
 interface RouteCardProps {
   route: Route;
@@ -30,16 +28,19 @@ interface RouteCardProps {
 }
 
 export function RouteCard({ route, onPress, onDelete }: RouteCardProps) {
-  const format = useFormatter();
-  const { t } = format;
-  const now = useNow();
-  const isOnline = useAppStore('device', state => state.isOnline);
+  const { t } = useTranslation();
   const isRefreshing = useAppStore('routeRefresh', state =>
     state.refreshingIds.includes(route.id),
   );
-  const saved = useSavedForecast(route);
-  const { level, levelText, strip, headline, departureText, notices } =
-    describeRouteCard(format, route, { ...saved, isOnline, now });
+  const {
+    level,
+    levelText,
+    strip,
+    headline,
+    departureText,
+    notices,
+    isReading,
+  } = useRouteCard(route);
   const dayCount = route.tripDays.length;
   const endpoints = joinDetails(
     formatEndpoints(route),
@@ -71,7 +72,7 @@ export function RouteCard({ route, onPress, onDelete }: RouteCardProps) {
           <AppText variant="heading" numberOfLines={2} style={styles.grow}>
             {route.name}
           </AppText>
-          {!saved.isReading && <LevelBadge level={level} text={levelText} />}
+          {!isReading && <LevelBadge level={level} text={levelText} />}
         </View>
         <AppText
           variant="caption"
@@ -81,7 +82,7 @@ export function RouteCard({ route, onPress, onDelete }: RouteCardProps) {
           {endpoints}
         </AppText>
       </View>
-      {saved.isReading ? (
+      {isReading ? (
         <>
           <Skeleton height={sizes.strip} />
           <Skeleton height={typography.caption.lineHeight} width="50%" />

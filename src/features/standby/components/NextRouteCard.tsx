@@ -9,12 +9,11 @@ import { NoticeLine } from '../../../shared/components/NoticeLine';
 import { Skeleton } from '../../../shared/components/Skeleton';
 import { Touchable } from '../../../shared/components/Touchable';
 import { joinDetails } from '../../../shared/format/createFormatter';
-import { describeRouteCard } from '../../../shared/format/describeRouteCard';
 import { describeWorstHazard } from '../../../shared/format/nextDepartureTexts';
 import { useFormatter } from '../../../shared/hooks/useFormatter';
 import { useNow } from '../../../shared/hooks/useNow';
+import { useRouteCard } from '../../../shared/hooks/useRouteCard';
 import { useRouteRefresh } from '../../../shared/hooks/useRouteRefresh';
-import { useSavedForecast } from '../../../shared/hooks/useSavedForecast';
 import { HAZARD_ICONS } from '../../../shared/icons';
 import {
   levelColors,
@@ -24,7 +23,6 @@ import {
   typography,
 } from '../../../shared/theme';
 import type { StandbyPalette } from '../../../shared/theme/standby';
-import { useAppStore } from '../../../store/StoresProvider';
 
 interface NextRouteCardProps {
   route: Route;
@@ -35,12 +33,10 @@ export function NextRouteCard({ route, palette }: NextRouteCardProps) {
   const format = useFormatter();
   const navigation = useNavigation();
   const now = useNow();
-  const isOnline = useAppStore('device', state => state.isOnline);
-  const saved = useSavedForecast(route);
+  const card = useRouteCard(route);
   useRouteRefresh(route);
 
-  const { forecast, isOutOfDate, isReading } = saved;
-  const card = describeRouteCard(format, route, { ...saved, isOnline, now });
+  const { forecast, isOutOfDate, isReading } = card;
   const { level, levelText, departureText, notices } = card;
   const hazard = forecast?.summary.worstHazard;
   const headline =

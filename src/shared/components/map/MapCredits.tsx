@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { colors, sizes, surfaces } from '../../theme';
@@ -11,12 +12,13 @@ interface MapCreditsProps {
 }
 
 /** The attribution that the data licences require beside a map. It opens the full credits. */
-export function MapCredits({ weatherCredit }: MapCreditsProps) {
+export const MapCredits = memo(({ weatherCredit }: MapCreditsProps) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const text = `${weatherCredit ?? t('common.credits.forecast')}\n${t(
-    'common.credits.map',
-  )}`;
+  const text = [
+    weatherCredit ?? t('common.credits.forecast'),
+    t('common.credits.map'),
+  ].join('\n');
   return (
     <Touchable
       role="link"
@@ -34,7 +36,7 @@ export function MapCredits({ weatherCredit }: MapCreditsProps) {
       </AppText>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   credits: {

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { memo, useCallback, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import {
@@ -30,7 +30,7 @@ interface DepartureDialProps {
   weather: RouteWeather;
 }
 
-export function DepartureDial({ origin, weather }: DepartureDialProps) {
+export const DepartureDial = memo(({ origin, weather }: DepartureDialProps) => {
   const format = useFormatter();
   const { t } = format;
   const { planner, settings, services } = useStores();
@@ -46,15 +46,18 @@ export function DepartureDial({ origin, weather }: DepartureDialProps) {
     end: snapDeparture(now + DIAL_RANGE_MS, now),
   };
 
-  function handleStep(time: EpochMs, previousTime: EpochMs) {
-    if (getLocalTime(time, timeZone).isSame(previousTime, 'hour')) {
-      return;
-    }
-    moveDial(time);
-    if (settings.getState().haptics) {
-      services.haptics.playHaptic('tick');
-    }
-  }
+  const handleStep = useCallback(
+    (time: EpochMs, previousTime: EpochMs) => {
+      if (getLocalTime(time, timeZone).isSame(previousTime, 'hour')) {
+        return;
+      }
+      moveDial(time);
+      if (settings.getState().haptics) {
+        services.haptics.playHaptic('tick');
+      }
+    },
+    [timeZone, moveDial, settings, services],
+  );
 
   const { gesture, needleTime, turnedTime, stopTurning } = useDialGesture({
     departure,
@@ -142,7 +145,7 @@ export function DepartureDial({ origin, weather }: DepartureDialProps) {
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },

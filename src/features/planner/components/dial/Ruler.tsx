@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
   type SharedValue,
@@ -29,21 +29,19 @@ interface RulerProps {
   levels: DepartureLevel[] | null;
 }
 
-function EdgeFade() {
-  return (
-    <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
-      <Defs>
-        <LinearGradient id="rulerFade">
-          <Stop offset={0} stopColor={colors.panel} />
-          <Stop offset={0.16} stopColor={colors.panel} stopOpacity={0} />
-          <Stop offset={0.84} stopColor={colors.panel} stopOpacity={0} />
-          <Stop offset={1} stopColor={colors.panel} />
-        </LinearGradient>
-      </Defs>
-      <Rect width="100%" height="100%" fill="url(#rulerFade)" />
-    </Svg>
-  );
-}
+const EdgeFade = memo(() => (
+  <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
+    <Defs>
+      <LinearGradient id="rulerFade">
+        <Stop offset={0} stopColor={colors.panel} />
+        <Stop offset={0.16} stopColor={colors.panel} stopOpacity={0} />
+        <Stop offset={0.84} stopColor={colors.panel} stopOpacity={0} />
+        <Stop offset={1} stopColor={colors.panel} />
+      </LinearGradient>
+    </Defs>
+    <Rect width="100%" height="100%" fill="url(#rulerFade)" />
+  </Svg>
+));
 
 /** The time scale that slides under the fixed needle. It fills its parent. */
 export function Ruler({

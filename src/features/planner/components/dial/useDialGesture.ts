@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import {
   cancelAnimation,
@@ -35,13 +35,13 @@ interface DialGestureOptions {
   departure: EpochMs;
   /** The first and last dial value. */
   limits: TimeRange;
-  /** The needle moved from one 15-minute step to another. */
+  /** The needle moved from one 15-minute step to another. Must be memoized. */
   onStep(time: EpochMs, previousTime: EpochMs): void;
-  /** The ruler came to rest. */
+  /** The ruler came to rest. Must be memoized. */
   onSettle(time: EpochMs): void;
 }
 
-/** Moves the needle on the UI thread. JavaScript hears only of steps and of the result. */
+/** Moves the needle on the UI thread. JavaScript receives only the steps and the result. */
 export function useDialGesture({
   departure,
   limits: { start, end },
@@ -59,17 +59,15 @@ export function useDialGesture({
     }
   }, [restTime, isTurning, needleTime]);
 
-  function handleStep(time: EpochMs, previousTime: EpochMs) {
-    if (isTurning.get()) {
-      setTurnedTime(time);
-      onStep(time, previousTime);
-    }
-  }
-
-  function handleSettle(time: EpochMs) {
-    setTurnedTime(null);
-    onSettle(time);
-  }
+  const handleStep = useCallback(
+    (time: EpochMs, previousTime: EpochMs) => {
+      if (isTurning.get()) {
+        setTurnedTime(time);
+        onStep(time, previousTime);
+      }
+    },
+    [isTurning, onStep],
+  );
 
   useAnimatedReaction(
     () => roundToStep(needleTime.get()),
@@ -80,40 +78,52 @@ export function useDialGesture({
     },
   );
 
-  const gesture = Gesture.Pan()
-    .withTestId('dial')
-    .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
-    .failOffsetY([-FAILURE_DISTANCE, FAILURE_DISTANCE])
-    .onBegin(() => {
-      if (isTurning.get()) {
-        cancelAnimation(needleTime);
-      }
-    })
-    .onStart(() => isTurning.set(true))
-    .onChange(({ changeX }) =>
-      needleTime.set(
-        clamp(needleTime.get() - changeX / POINTS_PER_MS, start, end),
-      ),
-    )
-    .onFinalize(({ velocityX }, wasActive) => {
-      if (!isTurning.get()) {
-        return;
-      }
-      const isFling = wasActive && Math.abs(velocityX) >= MIN_FLING_VELOCITY;
-      const flingMs = isFling
-        ? (velocityX * FLING_PROJECTION_S) / POINTS_PER_MS
-        : 0;
-      const target = clamp(roundToStep(needleTime.get() - flingMs), start, end);
-      const duration = isFling ? FLING_DURATION_MS : durationsMs.fast;
-      needleTime.set(
-        withTiming(target, { duration, easing: EASE_OUT }, isFinished => {
-          if (isFinished) {
-            isTurning.set(false);
-            scheduleOnRN(handleSettle, target);
-          }
-        }),
-      );
-    });
+  // Memoized, because a new gesture copies its worklets to the UI thread again.
+  const gesture = useMemo(() => {
+    function handleSettle(time: EpochMs) {
+      setTurnedTime(null);
+      onSettle(time);
+    }
+
+    return Gesture.Pan()
+      .withTestId('dial')
+      .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+      .failOffsetY([-FAILURE_DISTANCE, FAILURE_DISTANCE])
+      .onBegin(() => {
+        if (isTurning.get()) {
+          cancelAnimation(needleTime);
+        }
+      })
+      .onStart(() => isTurning.set(true))
+      .onChange(({ changeX }) =>
+        needleTime.set(
+          clamp(needleTime.get() - changeX / POINTS_PER_MS, start, end),
+        ),
+      )
+      .onFinalize(({ velocityX }, wasActive) => {
+        if (!isTurning.get()) {
+          return;
+        }
+        const isFling = wasActive && Math.abs(velocityX) >= MIN_FLING_VELOCITY;
+        const flingMs = isFling
+          ? (velocityX * FLING_PROJECTION_S) / POINTS_PER_MS
+          : 0;
+        const target = clamp(
+          roundToStep(needleTime.get() - flingMs),
+          start,
+          end,
+        );
+        const duration = isFling ? FLING_DURATION_MS : durationsMs.fast;
+        needleTime.set(
+          withTiming(target, { duration, easing: EASE_OUT }, isFinished => {
+            if (isFinished) {
+              isTurning.set(false);
+              scheduleOnRN(handleSettle, target);
+            }
+          }),
+        );
+      });
+  }, [start, end, isTurning, needleTime, onSettle]);
 
   /** Ends a fling without settling, so that a button can set the departure. */
   function stopTurning() {

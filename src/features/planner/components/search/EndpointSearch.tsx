@@ -1,9 +1,12 @@
-import { useEffect, useRef } from 'react';
+import { memo, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, type TextInput, View } from 'react-native';
 import type { Place } from '../../../../domain/route/types';
+import { AppText } from '../../../../shared/components/AppText';
 import { BackButton } from '../../../../shared/components/BackButton';
 import { Icon } from '../../../../shared/components/Icon';
+import { Touchable } from '../../../../shared/components/Touchable';
+import { formatEndpoints } from '../../../../shared/format/createFormatter';
 import {
   colors,
   iconSizes,
@@ -12,6 +15,7 @@ import {
   surfaces,
 } from '../../../../shared/theme';
 import { useAppStore, useStores } from '../../../../store/StoresProvider';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { IconButton } from '../IconButton';
 import { TextField } from '../TextField';
 import { AddStopButton } from './AddStopButton';
@@ -25,10 +29,13 @@ export interface EndpointQuery {
   text: string;
 }
 
-interface EndpointFieldProps {
-  endpoint: Endpoint;
+interface EndpointSearchProps {
   query: EndpointQuery | null;
   onQueryChange(query: EndpointQuery | null): void;
+}
+
+interface EndpointFieldProps extends EndpointSearchProps {
+  endpoint: Endpoint;
 }
 
 /** Keeps the start of a long label in view. */
@@ -70,11 +77,14 @@ function EndpointField({ endpoint, query, onQueryChange }: EndpointFieldProps) {
 }
 
 /** The card with Origin and Destination, and the suggestions for the one being edited. */
-export function EndpointSearch(props: Omit<EndpointFieldProps, 'endpoint'>) {
+export const EndpointSearch = memo((props: EndpointSearchProps) => {
   const { query, onQueryChange } = props;
   const { t } = useTranslation();
   const { planner } = useStores();
   const isEditing = query !== null;
+  const origin = useAppStore('planner', plan => plan.origin);
+  const destination = useAppStore('planner', plan => plan.destination);
+  const isCompact = useIsCompact();
   useEffect(() => (isEditing ? Keyboard.dismiss : undefined), [isEditing]);
 
   function selectPlace(place: Place) {
@@ -87,6 +97,49 @@ export function EndpointSearch(props: Omit<EndpointFieldProps, 'endpoint'>) {
     );
   }
 
+  const swapButton = (
+    <IconButton
+      label={t('search.swap')}
+      icon="swap-vertical"
+      onPress={() => planner.getState().swapEndpoints()}
+    />
+  );
+
+  function renderCardContent() {
+    // One row leaves a short phone more of its map.
+    if (isCompact && origin && destination && !isEditing) {
+      const endpointsText = formatEndpoints({ origin, destination });
+      return (
+        <View style={styles.row}>
+          <Touchable
+            label={t('search.changeEndpoints', { endpoints: endpointsText })}
+            onPress={() => onQueryChange({ endpoint: 'destination', text: '' })}
+            style={styles.endpoints}
+          >
+            <AppText variant="captionStrong" numberOfLines={2}>
+              {endpointsText}
+            </AppText>
+          </Touchable>
+          {swapButton}
+          <AddStopButton />
+        </View>
+      );
+    }
+    return (
+      <>
+        <View style={styles.row}>
+          <EndpointField endpoint="origin" {...props} />
+          {!isEditing && swapButton}
+        </View>
+        <View style={styles.divider} />
+        <View style={styles.row}>
+          <EndpointField endpoint="destination" {...props} />
+          {!isEditing && <AddStopButton />}
+        </View>
+      </>
+    );
+  }
+
   return (
     <PlaceSearch
       text={query?.text ?? null}
@@ -95,27 +148,11 @@ export function EndpointSearch(props: Omit<EndpointFieldProps, 'endpoint'>) {
     >
       <View style={styles.bar}>
         <BackButton />
-        <View style={styles.card}>
-          <View style={styles.row}>
-            <EndpointField endpoint="origin" {...props} />
-            {!isEditing && (
-              <IconButton
-                label={t('search.swap')}
-                icon="swap-vertical"
-                onPress={() => planner.getState().swapEndpoints()}
-              />
-            )}
-          </View>
-          <View style={styles.divider} />
-          <View style={styles.row}>
-            <EndpointField endpoint="destination" {...props} />
-            {!isEditing && <AddStopButton />}
-          </View>
-        </View>
+        <View style={styles.card}>{renderCardContent()}</View>
       </View>
     </PlaceSearch>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.md },
@@ -130,6 +167,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingLeft: spacing.md,
     paddingRight: spacing.xxs,
+  },
+  endpoints: {
+    flex: 1,
+    justifyContent: 'center',
+    minHeight: sizes.touchTarget,
   },
   input: { marginLeft: spacing.sm },
   divider: {

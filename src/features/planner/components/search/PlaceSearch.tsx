@@ -22,6 +22,11 @@ interface PlaceSearchProps {
   onSelect(place: Place): void;
 }
 
+function filterPlaces(places: Place[], text: string): Place[] {
+  const query = text.trim().toLowerCase();
+  return places.filter(({ label }) => label.toLowerCase().includes(query));
+}
+
 /** While a field is being edited, its suggestions fill the rest of the parent. */
 export function PlaceSearch({
   text,
@@ -33,12 +38,12 @@ export function PlaceSearch({
   const { status, places, retrySearch } = usePlaceSearch(text ?? '');
   const recentPlaces = useAppStore('recentPlaces', state => state.places);
   const addRecentPlace = useAppStore('recentPlaces', state => state.addPlace);
-  const showsRecentPlaces = status === 'tooShort';
+  const showsRecentPlaces = status === 'tooShort' || status === 'failed';
   const rows: Row[] = [
-    ...(showsRecentPlaces ? recentPlaces : places),
+    ...(showsRecentPlaces ? filterPlaces(recentPlaces, text ?? '') : places),
     'feedback',
   ];
-  if (showsRecentPlaces && offersCurrentLocation) {
+  if (status === 'tooShort' && offersCurrentLocation) {
     rows.unshift('currentLocation');
   }
 

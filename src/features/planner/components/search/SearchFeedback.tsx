@@ -31,7 +31,7 @@ export function SearchFeedback({ status, onRetry }: SearchFeedbackProps) {
       return null;
     case 'tooShort':
       return (
-        <View style={styles.row}>
+        <View style={styles.hint}>
           <NoticeLine
             icon="magnify"
             color={colors.textSecondary}
@@ -78,5 +78,6 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.md,
   },
+  hint: { paddingVertical: spacing.md },
   problem: { paddingTop: spacing.sm },
 });

@@ -2,7 +2,7 @@ import {
   BottomSheetFlatList,
   type BottomSheetFlatListMethods,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useMemo, useRef } from 'react';
+import { memo, useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -17,6 +17,7 @@ import { AppText } from '../../../../shared/components/AppText';
 import { SectionLabel } from '../../../../shared/components/SectionLabel';
 import { Sheet } from '../../../../shared/components/Sheet';
 import { colors, sizes, spacing } from '../../../../shared/theme';
+import { useSettledForecast } from '../../hooks/useSettledForecast';
 import { SHEET_POSITIONS } from '../../hooks/useSheetState';
 import { HazardListRow } from './HazardListRow';
 import { SheetHeader, type SheetHeaderProps } from './SheetHeader';
@@ -25,8 +26,8 @@ import { TimelineRow } from './TimelineRow';
 /** The sheet follows only vertical drags, which leaves horizontal ones to the dial. */
 const VERTICAL_DRAG_OFFSETS: [number, number] = [-10, 10];
 const INITIAL_ROW_COUNT = 16;
-/** In screen heights. Each dial step renders every mounted row again. */
-const RENDER_WINDOW_SIZE = 5;
+/** In screen heights. A new forecast renders every mounted row again. */
+const RENDER_WINDOW_SIZE = 3;
 
 type Row = HazardRow | 'timelineHeading' | Bubble;
 
@@ -42,102 +43,100 @@ interface ForecastSheetProps extends SheetHeaderProps {
   onBubblePress(index: number): void;
 }
 
-export function ForecastSheet({
-  onHazardPress,
-  onBubblePress,
-  ...headerProps
-}: ForecastSheetProps) {
-  const { forecast, sheet } = headerProps;
-  const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
-  const listRef = useRef<BottomSheetFlatListMethods>(null);
-  const { summary: summaryHeight, controls: controlsHeight } = sheet.heights;
-  const snapPoints = useMemo(
-    () => [summaryHeight, controlsHeight, '100%'],
-    [summaryHeight, controlsHeight],
-  );
-  const isExpanded = sheet.position === 'expanded';
-  const { bubbles, hazards } = forecast;
-  const hazardRows = listHazardRows(hazards);
-  const rows: Row[] = [...hazardRows, 'timelineHeading', ...bubbles];
+export const ForecastSheet = memo(
+  ({ onHazardPress, onBubblePress, ...headerProps }: ForecastSheetProps) => {
+    const { sheet } = headerProps;
+    // The list and the dial are never visible together, so the rows skip the dial's steps.
+    const forecast = useSettledForecast(headerProps.forecast);
+    const { t } = useTranslation();
+    const insets = useSafeAreaInsets();
+    const listRef = useRef<BottomSheetFlatListMethods>(null);
+    const { summary: summaryHeight, controls: controlsHeight } = sheet.heights;
+    const snapPoints = useMemo(
+      () => [summaryHeight, controlsHeight, '100%'],
+      [summaryHeight, controlsHeight],
+    );
+    const isExpanded = sheet.position === 'expanded';
+    const { bubbles, hazards } = forecast;
+    const hazardRows = useMemo(() => listHazardRows(hazards), [hazards]);
+    const rows: Row[] = [...hazardRows, 'timelineHeading', ...bubbles];
 
-  useEffect(() => {
-    if (!isExpanded) {
-      listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    useEffect(() => {
+      if (!isExpanded) {
+        listRef.current?.scrollToOffset({ offset: 0, animated: false });
+      }
+    }, [isExpanded]);
+
+    /** `index` is -1 for a position between the snap points. */
+    function handleIndexChange(index: number) {
+      if (index >= 0) {
+        sheet.setPosition(SHEET_POSITIONS[index]);
+      }
     }
-  }, [isExpanded]);
 
-  function renderRow({ item: row }: { item: Row }) {
-    if (row === 'timelineHeading') {
-      return (
-        <View style={styles.timelineHeading}>
-          <AlertStatusRow forecast={forecast} subject="plan" />
-          <View style={styles.section}>
-            <SectionLabel text={t('planner.timeline')} />
+    function renderRow({ item: row }: { item: Row }) {
+      if (row === 'timelineHeading') {
+        return (
+          <View style={styles.timelineHeading}>
+            <AlertStatusRow forecast={forecast} subject="plan" />
+            <View style={styles.section}>
+              <SectionLabel text={t('planner.timeline')} />
+            </View>
           </View>
-        </View>
+        );
+      }
+      return 'hazard' in row ? (
+        <HazardListRow row={row} start={bubbles[0]} onPress={onHazardPress} />
+      ) : (
+        <TimelineRow bubble={row} start={bubbles[0]} onPress={onBubblePress} />
       );
     }
-    return 'hazard' in row ? (
-      <HazardListRow
-        row={row}
-        start={bubbles[0]}
-        onPress={() => onHazardPress(row.hazard)}
-      />
-    ) : (
-      <TimelineRow
-        bubble={row}
-        start={bubbles[0]}
-        onPress={() => onBubblePress(row.index)}
-      />
+
+    const header = (
+      <>
+        <SheetHeader {...headerProps} />
+        {hazardRows.length > 0 && (
+          <View style={styles.section}>
+            <SectionLabel
+              text={t('planner.hazardCount', { count: hazardRows.length })}
+            />
+          </View>
+        )}
+      </>
     );
-  }
 
-  const header = (
-    <>
-      <SheetHeader {...headerProps} />
-      {hazardRows.length > 0 && (
-        <View style={styles.section}>
-          <SectionLabel
-            text={t('planner.hazardCount', { count: hazardRows.length })}
-          />
-        </View>
-      )}
-    </>
-  );
-
-  return (
-    <Sheet
-      index={SHEET_POSITIONS.indexOf(sheet.position)}
-      snapPoints={snapPoints}
-      activeOffsetY={VERTICAL_DRAG_OFFSETS}
-      onChange={index =>
-        sheet.setPosition(SHEET_POSITIONS[index] ?? 'controls')
-      }
-    >
-      <BottomSheetFlatList
-        ref={listRef}
-        data={rows}
-        keyExtractor={getRowKey}
-        renderItem={renderRow}
-        initialNumToRender={INITIAL_ROW_COUNT}
-        windowSize={RENDER_WINDOW_SIZE}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
-        ListHeaderComponent={header}
-        ListFooterComponent={
-          <AppText
-            variant="footnote"
-            color={colors.textSecondary}
-            style={[styles.disclaimer, { marginBottom: insets.bottom }]}
-          >
-            {t('common.disclaimer')}
-          </AppText>
-        }
-      />
-    </Sheet>
-  );
-}
+    return (
+      <Sheet
+        index={SHEET_POSITIONS.indexOf(sheet.position)}
+        snapPoints={snapPoints}
+        activeOffsetY={VERTICAL_DRAG_OFFSETS}
+        onAnimate={(_fromIndex, toIndex) => handleIndexChange(toIndex)}
+        onChange={handleIndexChange}
+      >
+        <BottomSheetFlatList
+          ref={listRef}
+          data={rows}
+          keyExtractor={getRowKey}
+          renderItem={renderRow}
+          initialNumToRender={INITIAL_ROW_COUNT}
+          windowSize={RENDER_WINDOW_SIZE}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+          ListHeaderComponent={header}
+          ListFooterComponent={
+            <AppText
+              variant="footnote"
+              color={colors.textSecondary}
+              style={[styles.disclaimer, { marginBottom: insets.bottom }]}
+            >
+              {t('common.disclaimer')}
+            </AppText>
+          }
+        />
+      </Sheet>
+    );
+  },
+);
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.lg },

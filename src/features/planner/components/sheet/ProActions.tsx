@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../../../shared/components/Chip';
@@ -15,7 +16,7 @@ const PRO_ACTIONS = [
   { screen: 'TripDays', textKey: 'splitDays', icon: 'bed' },
 ] as const;
 
-export function ProActions() {
+export const ProActions = memo(() => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const runProAction = useAppStore('billing', state => state.runProAction);
@@ -37,7 +38,7 @@ export function ProActions() {
       ))}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },

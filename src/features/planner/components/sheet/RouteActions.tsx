@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { RouteWeather } from '../../../../domain/forecast/routeWeather';
@@ -20,7 +20,7 @@ interface RouteActionsProps {
   weather: RouteWeather;
 }
 
-export function RouteActions({ route, weather }: RouteActionsProps) {
+export const RouteActions = memo(({ route, weather }: RouteActionsProps) => {
   const { t } = useTranslation();
   const { planner, notices } = useStores();
   const { savedRoute } = useSavedRoute();
@@ -72,7 +72,7 @@ export function RouteActions({ route, weather }: RouteActionsProps) {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../../../shared/components/AppText';
@@ -11,7 +11,7 @@ import { useSavedRoute } from '../../hooks/useSavedRoute';
 import { RouteNameDialog } from '../RouteNameDialog';
 
 /** The name of a saved route, which opens the rename dialog. Nothing for an unsaved plan. */
-export function SavedRouteName() {
+export const SavedRouteName = memo(() => {
   const { t } = useTranslation();
   const { savedRoute, hasUnsavedChanges } = useSavedRoute();
   const renameRoute = useAppStore('routes', state => state.renameRoute);
@@ -53,7 +53,7 @@ export function SavedRouteName() {
       )}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   // The touch target extends over the duration below the name.

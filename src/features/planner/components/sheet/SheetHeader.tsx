@@ -21,7 +21,7 @@ export interface SheetHeaderProps {
   sheet: SheetState;
 }
 
-/** What the sheet shows without being expanded. Its layout sets the two lower snap points. */
+/** The summary, and the controls unless the sheet is expanded. Its layout sets the two lower snap points. */
 export function SheetHeader({
   route,
   weather,
@@ -39,11 +39,12 @@ export function SheetHeader({
   return (
     <>
       <View
-        style={[
-          spacingStyle,
-          { marginBottom: isExpanded ? spacing.sm : bottomSpace },
-        ]}
-        onLayout={event => setHeight('controls', getSheetHeight(event))}
+        style={[spacingStyle, !isExpanded && { marginBottom: bottomSpace }]}
+        onLayout={event => {
+          if (!isExpanded) {
+            setHeight('controls', getSheetHeight(event));
+          }
+        }}
       >
         <View
           style={spacingStyle}
@@ -63,9 +64,13 @@ export function SheetHeader({
             ignoresVehicleLimits={route.path.ignoresVehicleLimits}
           />
         </View>
-        <DepartureDial origin={route.itinerary.origin} weather={weather} />
-        {!isCompact && <ProActions />}
-        <RouteActions route={route} weather={weather} />
+        {!isExpanded && (
+          <>
+            <DepartureDial origin={route.itinerary.origin} weather={weather} />
+            {!isCompact && <ProActions />}
+            <RouteActions route={route} weather={weather} />
+          </>
+        )}
       </View>
       {isCompact && <ProActions />}
     </>

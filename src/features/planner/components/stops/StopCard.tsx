@@ -4,6 +4,7 @@ import { getPlaceName } from '../../../../domain/route/itinerary';
 import type { Stop } from '../../../../domain/route/types';
 import { HOUR_S, MINUTE_S } from '../../../../domain/time/units';
 import { AppText } from '../../../../shared/components/AppText';
+import { Chip } from '../../../../shared/components/Chip';
 import { Icon } from '../../../../shared/components/Icon';
 import { Stepper } from '../../../../shared/components/Stepper';
 import { useFormatter } from '../../../../shared/hooks/useFormatter';
@@ -17,20 +18,26 @@ const DWELL_OPTIONS_S = [
   ...[2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12].map(hours => hours * HOUR_S),
 ];
 
+/** The daily rest of a US truck driver. */
+const REST_S = 10 * HOUR_S;
+
 interface StopCardProps {
   stop: Stop;
   index: number;
-  /** The arrival time. */
+  /** The arrival time, and the departure time after a long dwell. */
   detail: string;
+  /** Adds a button that sets the dwell to an overnight rest. */
+  offersRest: boolean;
 }
 
-export function StopCard({ stop, index, detail }: StopCardProps) {
+export function StopCard({ stop, index, detail, offersRest }: StopCardProps) {
   const format = useFormatter();
   const { t } = format;
   const { moveStop, removeStop, setStopDwell } = useStores().planner.getState();
   const stopCount = useAppStore('planner', plan => plan.stops.length);
   const name = getPlaceName(stop.label);
   const duration = format.formatDuration(stop.dwellS);
+  const restDuration = format.formatDuration(REST_S);
   const isCompact = useIsCompact();
   return (
     <View style={styles.card}>
@@ -44,11 +51,7 @@ export function StopCard({ stop, index, detail }: StopCardProps) {
           <AppText role="heading" variant="bodyStrong" numberOfLines={2}>
             {name}
           </AppText>
-          <AppText
-            variant="caption"
-            color={colors.textSecondary}
-            numberOfLines={1}
-          >
+          <AppText variant="caption" color={colors.textSecondary}>
             {detail}
           </AppText>
         </View>
@@ -81,6 +84,16 @@ export function StopCard({ stop, index, detail }: StopCardProps) {
           />
         </View>
       </View>
+      {offersRest && stop.dwellS < REST_S && (
+        <View style={styles.row}>
+          <Chip
+            icon="bed"
+            text={t('stops.rest', { duration: restDuration })}
+            label={t('stops.restAt', { duration: restDuration, name })}
+            onPress={() => setStopDwell(index, REST_S)}
+          />
+        </View>
+      )}
     </View>
   );
 }

@@ -2,7 +2,9 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 import { getEta } from '../../../../domain/forecast/routeWeather';
+import { getDistanceM } from '../../../../domain/geo/measure';
 import type { BubblePoint, Stop } from '../../../../domain/route/types';
+import { type EpochMs, HOUR_S, SECOND_MS } from '../../../../domain/time/units';
 import { AppText } from '../../../../shared/components/AppText';
 import { Button } from '../../../../shared/components/Button';
 import { NoticeLine } from '../../../../shared/components/NoticeLine';
@@ -19,6 +21,10 @@ import { EndpointRow } from './EndpointRow';
 import { StopCard } from './StopCard';
 
 const DRAGGED_CARD_SCALE = 1.03;
+/** From this dwell on, a stop also shows its departure time. */
+const LONG_DWELL_S = HOUR_S;
+/** The great-circle distance from which a route can need an overnight rest. */
+const LONG_ROUTE_M = 700_000;
 
 /** A key follows its stop through a reorder. A place can be a stop more than once. */
 function listKeyedStops(stops: Stop[]): { key: string; stop: Stop }[] {
@@ -50,11 +56,15 @@ export function StopList() {
     if (!point) {
       return t('stops.unknownArrival');
     }
-    const time = format.formatEta(
-      { ...point, eta: getEta(point, departure) },
-      { ...origin, eta: departure },
-    );
-    return t('stops.arrive', { time });
+    const formatTime = (eta: EpochMs) =>
+      format.formatEta({ ...point, eta }, { ...origin, eta: departure });
+    const arrival = getEta(point, departure);
+    return point.dwellS < LONG_DWELL_S
+      ? t('stops.arrive', { time: formatTime(arrival) })
+      : t('stops.arriveAndLeave', {
+          arrival: formatTime(arrival),
+          departure: formatTime(arrival + point.dwellS * SECOND_MS),
+        });
   };
 
   return (
@@ -87,6 +97,7 @@ export function StopList() {
               stop={stop}
               index={index}
               detail={describeArrival(stopPoints[index])}
+              offersRest={getDistanceM(origin, destination) >= LONG_ROUTE_M}
             />
           )}
           onDragEnd={({ fromIndex, toIndex }) => {
