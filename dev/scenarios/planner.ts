@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '../../src/domain/time/units';
+import { HOUR_S, MINUTE_MS } from '../../src/domain/time/units';
 import type { ServiceErrorKind } from '../../src/services/ServiceError';
 import type { WeatherModel } from '../fakes/createFakeForecastSource';
 import { waitUntilSettled } from '../preview/runSteps';
@@ -98,6 +98,17 @@ export const scenarios: Scenario[] = [
     geocoder.setFailure('server'),
   ),
   {
+    name: 'planner-search-offline',
+    setUpServices: ({ network }) => network.setOnline(false),
+    async setUpApp(context) {
+      await openEmptyPlanner(context);
+      await context.stores.recentPlaces
+        .getState()
+        .addPlace(getTown('Salt Lake City, UT'));
+    },
+    steps: [{ type: 'Salt', into: 'Destination' }],
+  },
+  {
     name: 'planner-routing',
     setUpServices: ({ router }) => router.setDelay(Infinity),
     setUpApp: openPlannedRoute,
@@ -124,6 +135,26 @@ export const scenarios: Scenario[] = [
     name: 'planner-clear',
     setUpServices: replaceWeather(({ lat }) => ({ tempC: 170 - 4 * lat })),
     setUpApp: context => openPlannedRoute(context, 'Pueblo, CO'),
+  },
+  {
+    name: 'planner-commute',
+    async setUpApp(context) {
+      await openEmptyPlanner(context);
+      const { setOrigin, setDestination } = context.stores.planner.getState();
+      setOrigin(getTown('Denver, CO'));
+      setDestination({ label: 'Englewood, CO', lat: 39.635, lon: -104.97 });
+    },
+  },
+  {
+    name: 'planner-overnight-rest',
+    async setUpApp(context) {
+      await openEmptyPlanner(context);
+      await planRoute(context, 'Chicago, IL', 'Seattle, WA');
+      const { addStop, setStopDwell } = context.stores.planner.getState();
+      addStop(getTown('Fargo, ND'));
+      setStopDwell(0, 10 * HOUR_S);
+    },
+    steps: EXPAND_SHEET,
   },
   { name: 'planner-hazards', setUpApp: openPlannedRoute },
   {

@@ -15,10 +15,10 @@ const TEN_STOPS = [
   'Grand Junction, CO',
 ];
 
-function openStops(labels: string[]) {
+function openStops(labels: string[], origin?: string, destination?: string) {
   return async (context: PreviewContext) => {
     await finishOnboarding(context);
-    await planRoute(context);
+    await planRoute(context, origin, destination);
     for (const label of labels) {
       context.stores.planner.getState().addStop(getTown(label));
     }
@@ -49,6 +49,15 @@ export const scenarios: Scenario[] = [
     name: 'stops-manual-order',
     setUpApp: openStops(THREE_STOPS.slice(1)),
     steps: [{ press: 'Move Laramie earlier' }],
+  },
+  {
+    name: 'stops-overnight-rest',
+    setUpApp: openStops(
+      ['Fargo, ND', 'Billings, MT'],
+      'Chicago, IL',
+      'Seattle, WA',
+    ),
+    steps: [{ press: 'Rest 10 h at Fargo' }],
   },
   { name: 'stops-limit-reached', setUpApp: openStops(TEN_STOPS) },
 ];

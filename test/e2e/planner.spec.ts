@@ -1,5 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 import { expect, openPreview, test } from './fixtures';
+import { emulatePhone, SMALL_PHONE } from './phones';
 
 const getButton = (page: Page, name: string) =>
   page.getByRole('button', { name, exact: true });
@@ -130,4 +131,29 @@ test('dragging a stop by its handle reorders the stops', async ({ page }) => {
 
   await expect(getButton(page, 'Move Laramie earlier')).toBeDisabled();
   await expect(getButton(page, 'Order automatically')).toBeVisible();
+});
+
+test('closing a bubble returns to the same row of the timeline', async ({
+  page,
+}) => {
+  await openPreview(page, 'planner-timeline');
+  const row = page.getByRole('button', { name: / · Mile 264 · / });
+  await row.click();
+
+  await getButton(page, 'Close').click();
+
+  await expect(row).toBeInViewport();
+});
+
+test('a short phone shows the endpoints in one row, which opens the search', async ({
+  page,
+}) => {
+  await emulatePhone(page, SMALL_PHONE);
+  await openPreview(page, 'planner-hazards');
+
+  await getButton(page, 'Change route: Denver → Salt Lake City').click();
+
+  await expect(
+    page.getByRole('textbox', { name: 'Destination' }),
+  ).toBeFocused();
 });

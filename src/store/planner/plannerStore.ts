@@ -38,6 +38,7 @@ const EMPTY_PLAN: Plan = {
   savedRoute: null,
   departure: null,
   dialDeparture: null,
+  isDialMoving: false,
   tripDays: [],
 };
 
@@ -46,16 +47,19 @@ function createDepartureActions(
   getNow: () => EpochMs,
 ): DepartureActions {
   const commitDeparture = (departure: EpochMs | null) =>
-    setState({ departure, dialDeparture: null });
+    setState({ departure, dialDeparture: null, isDialMoving: false });
   const commitAfterDelay = debounce(commitDeparture, COMMIT_DELAY_MS);
   return {
     moveDial(time) {
       commitAfterDelay.cancel();
-      setState({ dialDeparture: snapDeparture(time, getNow()) });
+      setState({
+        dialDeparture: snapDeparture(time, getNow()),
+        isDialMoving: true,
+      });
     },
     releaseDial(time) {
       const dialDeparture = snapDeparture(time, getNow());
-      setState({ dialDeparture });
+      setState({ dialDeparture, isDialMoving: false });
       commitAfterDelay(dialDeparture);
     },
     setDeparture(time) {

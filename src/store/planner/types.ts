@@ -28,6 +28,8 @@ export interface Plan {
   departure: EpochMs | null;
   /** The dial's value until it is committed to `departure`. */
   dialDeparture: EpochMs | null;
+  /** True from `moveDial` until the dial is released. */
+  isDialMoving: boolean;
   /** A multi-day plan for `routing.route`. A new route clears it. */
   tripDays: TripDay[];
 }

@@ -24,12 +24,12 @@ export function HideableLayer({ isHidden, children }: HideableLayerProps) {
     ],
   }));
   return (
-    <Animated.View aria-hidden={isHidden} style={[styles.layer, slideStyle]}>
+    <Animated.View
+      aria-hidden={isHidden}
+      pointerEvents="box-none"
+      style={[StyleSheet.absoluteFill, slideStyle]}
+    >
       {children}
     </Animated.View>
   );
 }
-
-const styles = StyleSheet.create({
-  layer: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
-});

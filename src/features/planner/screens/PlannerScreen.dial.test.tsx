@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { NOW } from '../../../../test/builders';
 import { dragDial } from '../../../../test/dragDial';
 import { openPlanner } from '../../../../test/openPlanner';
+import { listTimelineRows } from '../../../../test/planRoute';
 import { pressControl } from '../../../../test/renderApp';
 import { DAY_MS, HOUR_MS } from '../../../domain/time/units';
 
@@ -78,6 +79,23 @@ test('a fling updates the plan once for each hour that it passes', async () => {
 
   // The last two updates are the release and its commit.
   expect(dialHours).toEqual([1, 2, 3, 3.25, null]);
+});
+
+test('the timeline skips the steps of a moving dial', async () => {
+  const { getPlan } = await openPlanner();
+
+  act(() => getPlan().moveDial(NOW + HOUR_MS));
+
+  expect(listTimelineRows()[0]).toMatch(/^08:00 · Start/);
+});
+
+test('the timeline follows a dial that is replaced by the expanded list before its release', async () => {
+  const { getPlan } = await openPlanner();
+  act(() => getPlan().moveDial(NOW + HOUR_MS));
+
+  await pressControl('No hazards: hazards and timeline');
+
+  expect(listTimelineRows()[0]).toMatch(/^09:00 · Start/);
 });
 
 test('with haptics off the dial plays no tick', async () => {

@@ -72,6 +72,34 @@ test('a failed search can be repeated', async () => {
   expect(screen.getByRole('button', { name: 'Denver, CO' })).toBeOnTheScreen();
 });
 
+test('a failed search repeats when the network returns', async () => {
+  const { services } = await openEmptyPlanner(({ network }) =>
+    network.setOnline(false),
+  );
+  await typeOrigin('Den');
+
+  act(() => services.network.setOnline(true));
+  await act(() => jest.advanceTimersByTimeAsync(400));
+
+  expect(screen.getByRole('button', { name: 'Denver, CO' })).toBeOnTheScreen();
+});
+
+test('a failed search offers the recent places that match', async () => {
+  const { stores } = await openEmptyPlanner(({ network }) =>
+    network.setOnline(false),
+  );
+  await act(() => stores.recentPlaces.getState().addPlace(PLACES.denver));
+  await act(() => stores.recentPlaces.getState().addPlace(PLACES.boulder));
+
+  await typeOrigin('den');
+
+  expect(
+    screen
+      .getAllByRole('button', { name: /, CO$/ })
+      .map(row => row.props.accessibilityLabel),
+  ).toEqual(['Denver, CO']);
+});
+
 test('pasted coordinates become a place without a request', async () => {
   const { services, getPlan } = await openEmptyPlanner();
 

@@ -5,8 +5,8 @@ import { openPlanner } from '../../../../test/openPlanner';
 import { listWaypointNames } from '../../../../test/planRoute';
 import { pressControl } from '../../../../test/renderApp';
 
-async function openStops(stopKms) {
-  const app = await openPlanner({ lengthKm: 300 });
+async function openStops(stopKms, lengthKm = 300) {
+  const app = await openPlanner({ lengthKm });
   await act(async () =>
     stopKms.forEach(km => app.getPlan().addStop(buildPlace(km))),
   );
@@ -56,6 +56,20 @@ test('each place keeps its own arrival time after an overnight stop', async () =
   expect(
     screen.getAllByText(/^Arrive/).map(text => text.props.children),
   ).toEqual(['Arrive 09:00 · leave 21:00', 'Arrive 22:00', 'Arrive 23:10']);
+});
+
+test('on a long route one press sets a 10-hour rest', async () => {
+  await openStops([400], 800);
+
+  await pressControl('Rest 10 h at Km 400');
+
+  expect(screen.getByText('Arrive 12:00 · leave 22:00')).toBeOnTheScreen();
+});
+
+test('a short route offers no rest', async () => {
+  await openStops([100]);
+
+  expect(screen.queryByText('Rest 10 h')).not.toBeOnTheScreen();
 });
 
 test('at 10 stops a message replaces the search', async () => {
