@@ -10,7 +10,7 @@ export type Price =
 /** Each value has a text under `billing.restoreResult`. */
 export type RestoreResult = 'restored' | 'nothingToRestore' | 'failed';
 
-export interface BillingState {
+export interface PurchaseState {
   isSheetOpen: boolean;
   price: Price;
   /** `pending`: the app store waits for an approval or a payment. */
@@ -30,7 +30,7 @@ export interface BillingState {
   loadEntitlement(): Promise<void>;
 }
 
-export type BillingStore = StoreApi<BillingState>;
+export type BillingStore = StoreApi<PurchaseState>;
 
 export function createBillingStore({
   services: { billing },
@@ -73,7 +73,7 @@ export function createBillingStore({
     return purchaseStatus === 'purchasing' || isRestoring;
   }
 
-  const store: BillingStore = createStore<BillingState>((set, get) => ({
+  const store: BillingStore = createStore<PurchaseState>((set, get) => ({
     isSheetOpen: false,
     price: { status: 'loading' },
     purchaseStatus: 'idle',

@@ -6,13 +6,13 @@ import { AppText } from '../../../shared/components/AppText';
 import { Banner } from '../../../shared/components/Banner';
 import { Button } from '../../../shared/components/Button';
 import { colors, spacing } from '../../../shared/theme';
-import type { BillingState } from '../../../store/billingStore';
+import type { PurchaseState } from '../../../store/billingStore';
 import { useAppStore } from '../../../store/StoresProvider';
 
 /** The result of the latest request to the store, when the user needs to know it. */
 function getBannerProps(
   t: TFunction,
-  { price, purchaseStatus, restoreResult }: BillingState,
+  { price, purchaseStatus, restoreResult }: PurchaseState,
 ): ComponentProps<typeof Banner> | null {
   if (restoreResult === 'nothingToRestore' || restoreResult === 'failed') {
     const text = t(`billing.restoreResult.${restoreResult}`);
@@ -34,7 +34,7 @@ function getBannerProps(
 
 function getMainButtonProps(
   t: TFunction,
-  { price, purchaseStatus, isRestoring, purchasePro, loadPrice }: BillingState,
+  { price, purchaseStatus, isRestoring, purchasePro, loadPrice }: PurchaseState,
 ): ComponentProps<typeof Button> {
   if (price.status === 'ready') {
     const isBusy = purchaseStatus === 'purchasing';
