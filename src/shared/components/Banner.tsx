@@ -68,10 +68,14 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.md,
-    paddingVertical: spacing.xs,
+    paddingVertical: spacing.sm,
     borderRadius: radii.lg,
     borderWidth: sizes.outline,
   },
-  large: { minHeight: sizes.drivingTouchTarget, paddingHorizontal: spacing.lg },
+  large: {
+    minHeight: sizes.drivingTouchTarget,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+  },
   text: { flex: 1 },
 });

@@ -7,6 +7,8 @@ import { AppText } from './AppText';
 import { IconTile } from './IconTile';
 import { StatusIllustration } from './RouteIllustration';
 
+const MIN_BUTTON_WIDTH = 200;
+
 interface StatusMessageProps {
   icon: IconName;
   title: string;
@@ -54,7 +56,7 @@ export function StatusMessage({
           {message}
         </AppText>
       </View>
-      {children}
+      {children && <View style={styles.actions}>{children}</View>}
     </View>
   );
 }
@@ -68,5 +70,6 @@ const styles = StyleSheet.create({
     padding: spacing.lg,
   },
   texts: { gap: spacing.sm, maxWidth: sizes.maxContentWidth },
+  actions: { gap: spacing.sm, minWidth: MIN_BUTTON_WIDTH },
   centered: { textAlign: 'center' },
 });

@@ -13,6 +13,8 @@ export interface StepperProps {
   values: number[];
   value: number;
   valueText: string;
+  /** Aligns the buttons of stacked steppers. */
+  minValueWidth?: number;
   onChange(value: number): void;
 }
 
@@ -21,6 +23,7 @@ export function Stepper({
   values,
   value,
   valueText,
+  minValueWidth = MIN_VALUE_WIDTH,
   onChange,
 }: StepperProps) {
   const { t } = useTranslation();
@@ -34,7 +37,11 @@ export function Stepper({
         disabled={lower === undefined}
         onPress={() => onChange(lower ?? value)}
       />
-      <AppText aria-live="polite" variant="heading" style={styles.value}>
+      <AppText
+        aria-live="polite"
+        variant="heading"
+        style={[styles.value, { minWidth: minValueWidth }]}
+      >
         {valueText}
       </AppText>
       <RoundButton
@@ -49,5 +56,5 @@ export function Stepper({
 
 const styles = StyleSheet.create({
   stepper: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  value: { minWidth: MIN_VALUE_WIDTH, textAlign: 'center' },
+  value: { textAlign: 'center' },
 });

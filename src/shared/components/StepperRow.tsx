@@ -1,10 +1,10 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, spacing } from '../theme';
 import { AppText } from './AppText';
 import { Stepper, type StepperProps } from './Stepper';
 
 /** With less room for its texts, the row puts the stepper on a line of its own. */
-const MIN_TEXTS_WIDTH = 84;
+const MIN_TEXTS_WIDTH = 72;
 
 interface StepperRowProps extends StepperProps {
   title: string;
@@ -17,9 +17,10 @@ export function StepperRow({
   detail,
   ...stepperProps
 }: StepperRowProps) {
+  const minWidth = MIN_TEXTS_WIDTH * useWindowDimensions().fontScale;
   return (
     <View style={styles.row}>
-      <View style={styles.texts}>
+      <View style={[styles.texts, { minWidth }]}>
         <AppText variant="bodyStrong">{title}</AppText>
         {detail !== undefined && (
           <AppText variant="caption" color={colors.textSecondary}>
@@ -38,9 +39,9 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'flex-end',
-    gap: spacing.sm,
+    gap: spacing.xs,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  texts: { flex: 1, minWidth: MIN_TEXTS_WIDTH },
+  texts: { flex: 1 },
 });

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { VEHICLE_LIMITS } from '../../domain/hazard/rules';
 import { VEHICLE_TYPES, type VehicleType } from '../../domain/settings/types';
 import { useFormatter } from '../hooks/useFormatter';
+import { useIsWindowTall } from '../hooks/useIsWindowTall';
 import { VEHICLE_ICONS } from '../icons';
 import { colors, iconSizes, spacing, surfaces } from '../theme';
 import { AppText } from './AppText';
@@ -15,6 +16,7 @@ interface VehiclePickerProps {
 
 export function VehiclePicker({ value, onChange }: VehiclePickerProps) {
   const { t, formatSpeed } = useFormatter();
+  const isTall = useIsWindowTall();
   return (
     <View
       role="radiogroup"
@@ -34,7 +36,11 @@ export function VehiclePicker({ value, onChange }: VehiclePickerProps) {
             label={name}
             aria-checked={isSelected}
             onPress={() => onChange(vehicleType)}
-            style={[styles.option, isSelected && surfaces.selectedCard]}
+            style={[
+              styles.option,
+              !isTall && styles.compact,
+              isSelected && surfaces.selectedCard,
+            ]}
           >
             <Icon
               name={VEHICLE_ICONS[vehicleType]}
@@ -68,5 +74,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
+  compact: { paddingVertical: spacing.sm },
   texts: { flex: 1 },
 });

@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { CardSkeleton } from '../../../shared/components/CardSkeleton';
+import { SectionLabel } from '../../../shared/components/SectionLabel';
 import { Skeleton } from '../../../shared/components/Skeleton';
-import { spacing } from '../../../shared/theme';
+import { spacing, surfaces, typography } from '../../../shared/theme';
 
-const CHART_HEIGHT = 208;
+const BARS_HEIGHT = 118;
 const CARD_HEIGHT = 114;
 
 export function RankingSkeleton() {
@@ -15,12 +17,19 @@ export function RankingSkeleton() {
       aria-label={t('bestDeparture.ranking')}
       style={styles.skeleton}
     >
-      <Skeleton height={CHART_HEIGHT} />
-      <Skeleton height={CARD_HEIGHT} />
-      <Skeleton height={CARD_HEIGHT} />
-      <Skeleton height={CARD_HEIGHT} />
+      <View style={styles.chart}>
+        <SectionLabel text={t('bestDeparture.chartTitle')} />
+        <Skeleton height={BARS_HEIGHT} />
+        <Skeleton height={typography.caption.lineHeight} width="60%" />
+      </View>
+      <CardSkeleton height={CARD_HEIGHT} />
+      <CardSkeleton height={CARD_HEIGHT} />
+      <CardSkeleton height={CARD_HEIGHT} />
     </View>
   );
 }
 
-const styles = StyleSheet.create({ skeleton: { gap: spacing.md } });
+const styles = StyleSheet.create({
+  skeleton: { gap: spacing.md },
+  chart: { ...surfaces.card, gap: spacing.sm, padding: spacing.lg },
+});

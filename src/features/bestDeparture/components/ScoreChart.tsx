@@ -2,6 +2,7 @@ import { clamp, sortBy } from 'es-toolkit';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import type { AlertCheckState } from '../../../domain/alert/effect';
 import type { DepartureCandidate } from '../../../domain/departure/rankDepartures';
 import type { LatLng } from '../../../domain/geo/types';
 import { getTimeZone } from '../../../domain/time/timeZone';
@@ -32,6 +33,7 @@ interface ScoreChartProps {
   selected: DepartureCandidate;
   /** Times are shown in its zone. */
   origin: LatLng;
+  alertCheckState: AlertCheckState;
   onSelect(candidate: DepartureCandidate): void;
 }
 
@@ -40,6 +42,7 @@ export function ScoreChart({
   candidates,
   selected,
   origin,
+  alertCheckState,
   onSelect,
 }: ScoreChartProps) {
   const format = useFormatter();
@@ -114,6 +117,8 @@ export function ScoreChart({
             format.formatDayAndTime(selected.departure, origin, now),
             displayLevel !== 'unknown' && t(`weather.level.${displayLevel}`),
             selected.incompleteBubbleCount > 0 && t('weather.incomplete'),
+            alertCheckState !== 'checked' &&
+              t(`weather.alertCheck.${alertCheckState}`),
           )}
         </AppText>
         {selected.incompleteBubbleCount === 0 && (

@@ -88,6 +88,13 @@ describe('BestDepartureScreen', () => {
     );
   });
 
+  it('says under the chart that alerts are not checked', async () => {
+    await openBestDeparture(({ alertFeed }) => alertFeed.setFailure('server'));
+    expect(
+      screen.getByText('Today 08:00 · No hazards · Alerts not checked'),
+    ).toBeOnTheScreen();
+  });
+
   it('ranks nothing until a failed forecast loads', async () => {
     const { services } = await openBestDeparture(({ forecastSource }) =>
       forecastSource.setFailure('server'),

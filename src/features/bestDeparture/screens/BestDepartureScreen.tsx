@@ -98,6 +98,7 @@ function Ranking({ itinerary, weather, plannedForecast }: RankingProps) {
             candidates={candidates}
             selected={selected}
             origin={itinerary.origin}
+            alertCheckState={plannedForecast.summary.alertCheckState}
             onSelect={selectCandidate}
           />
         </>

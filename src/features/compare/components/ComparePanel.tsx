@@ -10,7 +10,7 @@ import { AppText } from '../../../shared/components/AppText';
 import { colors, spacing, surfaces } from '../../../shared/theme';
 
 /** Of the window's height. Taller content scrolls, so the map stays visible. */
-const MAX_HEIGHT_RATIO = 0.68;
+const MAX_HEIGHT_RATIO = 0.72;
 
 interface ComparePanelProps {
   title: string;

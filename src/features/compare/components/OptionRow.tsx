@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Skeleton } from '../../../shared/components/Skeleton';
+import { CardSkeleton } from '../../../shared/components/CardSkeleton';
 import { spacing } from '../../../shared/theme';
 import type { ComparedRoute } from '../hooks/useComparedRoutes';
 import { OptionCard } from './OptionCard';
 
-const SKELETON_HEIGHT = 172;
+const SKELETON_HEIGHT = 176;
 
 interface OptionRowProps {
   options: ComparedRoute[];
@@ -51,7 +51,7 @@ export function OptionRowSkeleton() {
     >
       {[0, 1, 2].map(index => (
         <View key={index} style={styles.skeleton}>
-          <Skeleton height={SKELETON_HEIGHT} />
+          <CardSkeleton height={SKELETON_HEIGHT} />
         </View>
       ))}
     </View>

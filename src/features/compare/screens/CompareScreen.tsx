@@ -95,7 +95,6 @@ function Comparison({ plannedRoute }: { plannedRoute: SampledRoute }) {
         label={t(isPlanned ? 'compare.keep' : 'compare.use', {
           name: selected.name,
         })}
-        disabled={status === 'loading'}
         onPress={confirmSelection}
       />
     );

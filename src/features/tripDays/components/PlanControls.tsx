@@ -13,6 +13,8 @@ import { useNow } from '../../../shared/hooks/useNow';
 import { spacing, surfaces } from '../../../shared/theme';
 import type { TripDayPlan } from '../hooks/useTripDayPlan';
 
+/** Fits "10:45 PM". */
+const VALUE_WIDTH = 80;
 const DRIVING_HOURS = range(MIN_DRIVING_HOURS, MAX_DRIVING_HOURS + 1);
 
 interface PlanControlsProps {
@@ -41,6 +43,7 @@ export function PlanControls({
         values={DRIVING_HOURS}
         value={maxHours}
         valueText={t('format.hours', { hours: maxHours })}
+        minValueWidth={VALUE_WIDTH}
         onChange={setMaxHours}
       />
       <View style={styles.secondRow}>
@@ -53,6 +56,7 @@ export function PlanControls({
           values={[now, ...wholeHours]}
           value={departure}
           valueText={formatClockTime(departure, timeZone)}
+          minValueWidth={VALUE_WIDTH}
           onChange={setFirstDeparture}
         />
       </View>
