@@ -10,7 +10,7 @@ export const SHAPE_TOLERANCE_DEG = 0.002;
 /** A closed triangle. */
 const MIN_RING_LENGTH = 4;
 
-// A ring can have 90,000 positions, so `parseRing` checks them without a schema.
+// A ring can have 90,000 positions, so `readRing` checks them without a schema.
 const ringsSchema = z.array(z.custom<unknown[]>(Array.isArray)).min(1);
 
 const geometrySchema = z.discriminatedUnion('type', [
@@ -28,9 +28,17 @@ const geometrySchema = z.discriminatedUnion('type', [
   }),
 ]);
 
-function parseRing(positions: unknown[]): LatLng[] | null {
+/**
+ * Returns null if a position is malformed. A position within `minStepDeg` of
+ * the previous vertex is skipped, which saves most of the work on a coastline.
+ */
+function readRing(positions: unknown[], minStepDeg: number): LatLng[] | null {
   const ring: LatLng[] = [];
-  for (const position of positions) {
+  const minSquaredStep = minStepDeg * minStepDeg;
+  let previousLon = Infinity;
+  let previousLat = Infinity;
+  for (let index = 0; index < positions.length; index++) {
+    const position = positions[index];
     if (!Array.isArray(position)) {
       return null;
     }
@@ -42,18 +50,32 @@ function parseRing(positions: unknown[]): LatLng[] | null {
     if (typeof lat !== 'number' || lat < -90 || lat > 90) {
       return null;
     }
-    ring.push({ lat, lon: lon === 180 ? lon : wrapDegrees(lon) });
+    const lonStep = lon - previousLon;
+    const latStep = lat - previousLat;
+    if (lonStep * lonStep + latStep * latStep >= minSquaredStep) {
+      ring.push({ lat, lon: lon === 180 ? lon : wrapDegrees(lon) });
+      previousLon = lon;
+      previousLat = lat;
+    }
   }
   const first = ring.at(0);
   const last = ring.at(-1);
   if (first && (first.lat !== last?.lat || first.lon !== last.lon)) {
     ring.push(first);
   }
-  if (ring.length < MIN_RING_LENGTH) {
-    return null;
-  }
-  const simplifiedRing = simplifyLine(ring, SHAPE_TOLERANCE_DEG);
-  return simplifiedRing.length < MIN_RING_LENGTH ? ring : simplifiedRing;
+  return ring;
+}
+
+function parseRing(positions: unknown[]): LatLng[] | null {
+  const thinnedRing = readRing(positions, SHAPE_TOLERANCE_DEG);
+  const simplifiedRing =
+    thinnedRing && simplifyLine(thinnedRing, SHAPE_TOLERANCE_DEG);
+  // A ring that simplification collapses keeps every position.
+  const ring =
+    simplifiedRing && simplifiedRing.length < MIN_RING_LENGTH
+      ? readRing(positions, 0)
+      : simplifiedRing;
+  return ring && ring.length >= MIN_RING_LENGTH ? ring : null;
 }
 
 function parsePolygon(rings: unknown[][]): Polygon | null {
