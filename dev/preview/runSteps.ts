@@ -66,6 +66,25 @@ function typeText(field: HTMLElement, text: string) {
   document.execCommand('insertText', false, text);
 }
 
+function findScrollView({ parentElement }: HTMLElement): HTMLElement | null {
+  if (!parentElement) {
+    return null;
+  }
+  return ['auto', 'scroll'].includes(getComputedStyle(parentElement).overflowY)
+    ? parentElement
+    : findScrollView(parentElement);
+}
+
+/** Centres `element`. `scrollIntoView` would also scroll the clipped frame of a sheet. */
+function scrollToElement(element: HTMLElement) {
+  const getCenterY = (target: HTMLElement) => {
+    const { y, height } = target.getBoundingClientRect();
+    return y + height / 2;
+  };
+  const scrollView = findScrollView(element);
+  scrollView?.scrollBy(0, getCenterY(element) - getCenterY(scrollView));
+}
+
 async function dragElement(element: HTMLElement, deltaX = 0, deltaY = 0) {
   const { x, y, width, height } = element.getBoundingClientRect();
   const dispatchPointerEvent = (type: string, fraction: number) =>
@@ -98,7 +117,7 @@ async function runStep(step: ScenarioStep, context: PreviewContext) {
     await waitUntilSettled();
     await dragElement(await findElement(step.drag), step.deltaX, step.deltaY);
   } else if ('scrollTo' in step) {
-    (await findElement(step.scrollTo)).scrollIntoView({ block: 'center' });
+    scrollToElement(await findElement(step.scrollTo));
   } else {
     await findElement(step.waitFor);
   }

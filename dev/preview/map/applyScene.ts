@@ -5,6 +5,7 @@ import type {
   Map as GlMap,
   SourceSpecification,
 } from 'maplibre-gl';
+import { BASEMAP_FONT } from '../../../src/services/map/basemapStyle';
 import type { MapLayer, MapScene } from '../../../src/services/map/MapRenderer';
 
 export const EMPTY_SCENE: MapScene = {
@@ -49,12 +50,19 @@ function updateSources(map: GlMap, previous: MapScene, next: MapScene) {
   }
 }
 
+/** The basemap's glyph server does not serve the default font stack. */
+function addBasemapFont(layer: MapLayer): MapLayer {
+  return layer.type === 'symbol'
+    ? { ...layer, layout: { ...layer.layout, 'text-font': BASEMAP_FONT } }
+    : layer;
+}
+
 /** Adds the missing `layers`, and orders all of them directly below `topLayerId`. */
 function placeLayers(map: GlMap, layers: MapLayer[], topLayerId?: string) {
   let beforeId = topLayerId;
   for (const layer of layers.toReversed()) {
     if (!map.getLayer(layer.id)) {
-      map.addLayer(layer as LayerSpecification, beforeId);
+      map.addLayer(addBasemapFont(layer) as LayerSpecification, beforeId);
     }
     const order = map.getLayersOrder();
     if (order[order.indexOf(layer.id) + 1] !== beforeId) {
