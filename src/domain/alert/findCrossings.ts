@@ -1,11 +1,15 @@
-import type { Polygon } from '../geo/types';
-import type { SampledRoute } from '../route/types';
-import { findIntersections } from './findIntersections';
 import {
   createLineIndex,
   isInsideRing,
   type LineIndex,
 } from '../geo/lineIndex';
+import type { Polygon } from '../geo/types';
+import {
+  interpolateTotal,
+  interpolateVertex,
+  type MeasuredPath,
+} from '../route/measurePath';
+import { findIntersections } from './findIntersections';
 import type { Alert, AlertCrossing, DistanceRange } from './types';
 
 /** Adjacent zones are simplified separately, which leaves gaps between them. */
@@ -19,7 +23,7 @@ const MIN_INDEX_SPAN = 1e-7;
  * order of their first entry. The ranges of an alert are disjoint and ascending.
  */
 export function findCrossings(
-  route: Pick<SampledRoute, 'path' | 'cumulativeDistancesM'>,
+  route: MeasuredPath,
   alerts: Alert[],
 ): AlertCrossing[] {
   if (alerts.length === 0) {
@@ -31,7 +35,7 @@ export function findCrossings(
       alert,
       ranges: mergeRanges(
         alert.polygons.flatMap(polygon =>
-          findPolygonRanges(line, route.cumulativeDistancesM, polygon),
+          findPolygonRanges(route, line, polygon),
         ),
       ),
     }))
@@ -44,8 +48,8 @@ export function findCrossings(
  * line that only touches a ring, or passes through a vertex, needs no special case.
  */
 function findPolygonRanges(
+  route: MeasuredPath,
   line: LineIndex,
-  cumulativeDistancesM: Float64Array,
   polygon: Polygon,
 ): DistanceRange[] {
   const rings = polygon.map(createLineIndex);
@@ -59,32 +63,22 @@ function findPolygonRanges(
   for (let index = 1; index < splitIndexes.length; index++) {
     const startIndex = splitIndexes[index - 1];
     const endIndex = splitIndexes[index];
-    const middleIndex = (startIndex + endIndex) / 2;
-    const midpoint = {
-      lat: interpolateValue(line.lats, middleIndex),
-      lon: interpolateValue(line.lons, middleIndex),
-    };
+    const midpoint = interpolateVertex(
+      route.path.geometry,
+      (startIndex + endIndex) / 2,
+    );
     if (
       endIndex - startIndex >= MIN_INDEX_SPAN &&
       isInsideRing(exterior, midpoint) &&
       !holes.some(hole => isInsideRing(hole, midpoint))
     ) {
       ranges.push({
-        startM: interpolateValue(cumulativeDistancesM, startIndex),
-        endM: interpolateValue(cumulativeDistancesM, endIndex),
+        startM: interpolateTotal(route.cumulativeDistancesM, startIndex),
+        endM: interpolateTotal(route.cumulativeDistancesM, endIndex),
       });
     }
   }
   return ranges;
-}
-
-function interpolateValue(
-  values: Float64Array,
-  fractionalIndex: number,
-): number {
-  const before = values[Math.floor(fractionalIndex)];
-  const after = values[Math.ceil(fractionalIndex)];
-  return before + (after - before) * (fractionalIndex % 1);
 }
 
 function mergeRanges(ranges: DistanceRange[]): DistanceRange[] {

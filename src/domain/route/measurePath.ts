@@ -77,7 +77,7 @@ export function interpolateVertex(
   );
 }
 
-type MeasuredPath = Pick<SampledRoute, 'path' | 'cumulativeDistancesM'>;
+export type MeasuredPath = Pick<SampledRoute, 'path' | 'cumulativeDistancesM'>;
 
 export function getPointAtDistance(
   route: MeasuredPath,

@@ -14,8 +14,8 @@ import type { BubblePoint, Itinerary, RoutePath, SampledRoute } from './types';
 
 const MAX_SPACING_M = 25_000;
 const MAX_SPACING_S = 15 * MINUTE_S;
-/** A point this close to the end of its leg would duplicate the leg's last point. */
-const MIN_END_GAP_M = 10;
+/** A point this close to an end of its leg would duplicate the point at that end. */
+export const MIN_END_GAP_M = 10;
 const BEARING_RADIUS_M = 1000;
 /** After a stop this long, the weather on leaving gets a point of its own. */
 const LONG_DWELL_S = HOUR_S;

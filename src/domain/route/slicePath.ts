@@ -5,11 +5,8 @@ import {
   interpolateTotal,
   interpolateVertex,
 } from './measurePath';
-import { sampleRoute } from './sampleRoute';
+import { MIN_END_GAP_M, sampleRoute } from './sampleRoute';
 import type { BubblePoint, Place, RoutePath, SampledRoute } from './types';
-
-/** A point this close to an end of the slice would duplicate that end's point. */
-const MIN_END_GAP_M = 10;
 
 /** The part of `route.path` from `start` to `end`, with one leg more than it has stops. */
 function slicePath(

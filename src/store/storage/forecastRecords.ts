@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import { SEVERITIES } from '../../domain/alert/types';
 import type { SavedForecast } from '../../domain/forecast/savedForecast';
+import { encodeLine } from '../../domain/geo/polyline';
 import type { RecordStorage } from './recordStorage';
-import { createLongArraySchema, encodeLine, lineSchema } from './schemas';
+import { createLongArraySchema, lineSchema } from './schemas';
 
 const valuesSchema = createLongArraySchema(
   item => item === null || typeof item === 'number',

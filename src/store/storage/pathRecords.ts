@@ -1,10 +1,11 @@
 import { range } from 'es-toolkit';
 import { z } from 'zod';
+import { encodeLine } from '../../domain/geo/polyline';
 import { roundDurationS } from '../../domain/route/measurePath';
 import type { RoutePath } from '../../domain/route/types';
 import { HOUR_S } from '../../domain/time/units';
 import { type RecordStorage, UnreadableRecordError } from './recordStorage';
-import { createLongArraySchema, encodeLine, lineSchema } from './schemas';
+import { createLongArraySchema, lineSchema } from './schemas';
 
 /** Keeps each record below Android's limit of 2 MB a row. */
 const VERTICES_PER_PART = 50_000;

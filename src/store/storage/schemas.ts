@@ -1,26 +1,10 @@
-import polyline from '@mapbox/polyline';
 import { z } from 'zod';
-import type { LatLng } from '../../domain/geo/types';
+import { decodeLine } from '../../domain/geo/polyline';
 import { LEVELS } from '../../domain/hazard/types';
 import type { Itinerary, Place, Route } from '../../domain/route/types';
 
-const POLYLINE_PRECISION = 6;
-
-export function encodeLine(line: LatLng[]): string {
-  return polyline.encode(
-    line.map(({ lat, lon }) => [lat, lon]),
-    POLYLINE_PRECISION,
-  );
-}
-
 /** Reads the result of `encodeLine`. */
-export const lineSchema = z
-  .string()
-  .transform(text =>
-    polyline
-      .decode(text, POLYLINE_PRECISION)
-      .map((pair): LatLng => ({ lat: pair[0], lon: pair[1] })),
-  );
+export const lineSchema = z.string().transform(text => decodeLine(text));
 
 /** Checks a long array in one pass; `z.array` is too slow for that without a JIT. */
 export function createLongArraySchema<Item>(

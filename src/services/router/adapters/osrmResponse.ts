@@ -1,10 +1,8 @@
-import polyline from '@mapbox/polyline';
 import { z } from 'zod';
+import { decodeLine } from '../../../domain/geo/polyline';
 import type { LatLng } from '../../../domain/geo/types';
 import { joinPaths } from '../../../domain/route/joinPaths';
 import { buildLegPath } from './buildLegPath';
-
-const POLYLINE_PRECISION = 6;
 
 /** In metres or seconds: above any real route, and low enough to sum safely. */
 const MAX_MEASURE = 1e9;
@@ -37,13 +35,7 @@ function isValidLine(line: LatLng[]): boolean {
   return line.length > 0;
 }
 
-const polylineSchema = z
-  .string()
-  .transform(text =>
-    polyline
-      .decode(text, POLYLINE_PRECISION)
-      .map(pair => ({ lat: pair[0], lon: pair[1] })),
-  );
+const polylineSchema = z.string().transform(text => decodeLine(text));
 
 const lineStringSchema = z
   .object({ coordinates: z.array(z.tuple([z.number(), z.number()])) })
