@@ -1,5 +1,6 @@
 import { buildStraightPath } from '../dev/fakes/buildStraightPath';
 import { DEFAULT_START_TIME } from '../dev/fakes/createFakeClock';
+import { FAIR_WEATHER } from '../dev/fakes/createFakeForecastSource';
 import { computeRouteForecast } from '../src/domain/forecast/routeForecast';
 import { FORECAST_VARIABLES } from '../src/domain/forecast/types';
 import { METERS_PER_DEGREE } from '../src/domain/geo/measure';
@@ -7,18 +8,6 @@ import { sampleRoute } from '../src/domain/route/sampleRoute';
 import { HOUR_MS } from '../src/domain/time/units';
 
 export const NOW = DEFAULT_START_TIME;
-
-const FAIR_HOUR = {
-  tempC: 15,
-  precipMmH: 0,
-  precipProb: 0,
-  windKmh: 5,
-  gustKmh: 10,
-  windDirDeg: 270,
-  weatherCode: 0,
-  visibilityM: 20_000,
-  isDay: 1,
-};
 
 const ORIGIN = { lat: 35, lon: -105 };
 
@@ -49,7 +38,7 @@ export function buildRoute(waypointKms, { speedKmh = 100, dwellS = 600 } = {}) {
 }
 
 export function buildMeasurements(changes = {}) {
-  return { ...FAIR_HOUR, ...changes };
+  return { ...FAIR_WEATHER, ...changes };
 }
 
 /** A record of `hourCount` hours from `NOW`. `getChanges` takes the hour's index. */

@@ -1,5 +1,4 @@
 import { act } from '@testing-library/react-native';
-import { range } from 'es-toolkit';
 import { State } from 'react-native-gesture-handler';
 import {
   fireGestureHandler,
@@ -9,9 +8,9 @@ import { HOUR_WIDTH } from '../src/features/planner/components/dial/dialScale';
 
 /** Drags the ruler by `hourCount`, later when positive, and releases it. */
 export function dragDial(hourCount, { velocityX = 0 } = {}) {
-  const moves = range(0, 3).map(half => ({
+  const moves = [0, 0.5, 1].map(fraction => ({
     state: State.ACTIVE,
-    translationX: (-hourCount * HOUR_WIDTH * half) / 2,
+    translationX: -hourCount * HOUR_WIDTH * fraction,
   }));
   return act(async () =>
     fireGestureHandler(getByGestureTestId('dial'), [

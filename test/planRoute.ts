@@ -2,15 +2,10 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { PLACES } from '../dev/fakes/places';
 import { flushPromises, pressControl } from './renderApp';
 
-/** Covers the search and dial debounce intervals on a loaded machine. */
-export const DEBOUNCE_WAIT = { timeout: 10_000 };
-
 /** Types into a search field and selects the suggestion for `place`. */
 export async function choosePlace(fieldName, place) {
   fireEvent.changeText(screen.getByLabelText(fieldName), place.label);
-  fireEvent.press(
-    await screen.findByRole('button', { name: place.label }, DEBOUNCE_WAIT),
-  );
+  fireEvent.press(await screen.findByRole('button', { name: place.label }));
   await flushPromises();
 }
 

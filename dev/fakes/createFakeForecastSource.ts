@@ -20,7 +20,7 @@ import type { FakeNetwork } from './createFakeNetwork';
 
 const HORIZON_MS = 16 * DAY_MS;
 
-const FAIR_WEATHER: Measurements = {
+export const FAIR_WEATHER: Measurements = {
   tempC: 15,
   precipMmH: 0,
   precipProb: 0,

@@ -3,7 +3,7 @@ import { createFakeServices } from '../../dev/fakes/createFakeServices';
 import { DAY_MS } from '../../src/domain/time/units';
 import { buildRoute, NOW } from '../builders';
 import { dragDial } from '../dragDial';
-import { DEBOUNCE_WAIT, listTimelineRows } from '../planRoute';
+import { listTimelineRows } from '../planRoute';
 import { pressControl, renderApp } from '../renderApp';
 import { saveRoute } from '../saveRoute';
 
@@ -24,9 +24,8 @@ test('Dial forward: +2 days moves every ETA by 48 h and changes the values', asy
 
   await dragDial(48);
 
-  await waitFor(
-    () => expect(stores.planner.getState().departure).toBe(NOW + 2 * DAY_MS),
-    DEBOUNCE_WAIT,
+  await waitFor(() =>
+    expect(stores.planner.getState().departure).toBe(NOW + 2 * DAY_MS),
   );
   expect(screen.getByText('Thu 08:00')).toBeOnTheScreen();
   expect(listTimelineRows()).toEqual([

@@ -1,4 +1,5 @@
 import { Socket } from 'node:net';
+import { configure } from '@testing-library/react-native';
 import { createFakeServices } from '../../dev/fakes/createFakeServices';
 import { createHttpServices } from '../../src/app/createHttpServices';
 import { parseConfiguration } from '../../src/services/configuration/parseConfiguration';
@@ -6,8 +7,6 @@ import { respondWithText, setUpLoopbackServer } from '../http/loopbackServer';
 import { PROVIDER_RESPONDERS } from './providerResponders';
 
 export const USER_AGENT = 'Milecast/1.0 (app.milecast)';
-/** For a query whose result needs HTTP round trips on a loaded machine. */
-export const RESPONSE_WAIT = { timeout: 15_000 };
 
 export const getProviderName = ({ path }) => path.split('/')[1];
 
@@ -17,6 +16,8 @@ export const getProviderName = ({ path }) => path.split('/')[1];
  */
 export function setUpProviderServer() {
   const server = setUpLoopbackServer();
+  // On real timers, a query waits for HTTP round trips on a loaded machine.
+  configure({ asyncUtilTimeout: 60_000 });
   const blockedHosts = [];
   const { connect } = Socket.prototype;
 
