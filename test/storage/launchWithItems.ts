@@ -14,6 +14,8 @@ export async function launchWithItems(items: Record<string, string>) {
   );
   const { stores, whenReady } = createApp(services);
   network.setOnline(false);
-  await Promise.all([whenReady, whenPublished]);
+  await whenReady;
+  await jest.runOnlyPendingTimersAsync();
+  await whenPublished;
   return { stores, services };
 }
