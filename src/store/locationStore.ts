@@ -69,8 +69,11 @@ export function createLocationStore({
       }
       const earlierPosition = get().position;
       const position = await location.getCurrentPosition().catch(() => null);
-      // Tracking can have delivered a newer position during the request.
-      if (position && get().position === earlierPosition) {
+      // Tracking or another request can have delivered a position meanwhile.
+      const stored = get().position;
+      const deliveredAt =
+        stored && stored !== earlierPosition ? stored.time : -Infinity;
+      if (position && position.time > deliveredAt) {
         set({ position });
       }
       return position;
