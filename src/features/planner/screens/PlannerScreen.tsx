@@ -34,6 +34,7 @@ export function PlannerScreen({
   return (
     <Screen header={<BackButton />}>
       <StatusMessage
+        isFullScreen
         icon="map-marker-remove-outline"
         title={t('planner.deleted.title')}
         message={t('planner.deleted.message')}

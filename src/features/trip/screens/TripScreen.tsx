@@ -35,6 +35,7 @@ export function TripScreen({ navigation }: ScreenProps<'Trip'>) {
   return (
     <Screen header={null}>
       <StatusMessage
+        isFullScreen
         icon="navigation-variant-outline"
         tone="none"
         title={t('trip.none.title')}
