@@ -40,7 +40,7 @@ test('a unit switch reaches Planner, the widget and the watch', async ({
   await expect(phone.getByText(/^4\d°/).first()).toBeVisible();
 });
 
-for (const source of ['car', 'watch'] as const) {
+for (const source of ['car', 'watch', 'liveActivity'] as const) {
   test(`End trip on ${source} ends the trip on every surface`, async ({
     page,
   }) => {

@@ -64,6 +64,15 @@ describe('GPS', () => {
     expect(app.getTrip().gpsState).toBe('ok');
   });
 
+  it('says that alerts are paused when the signal ends at a red light', async () => {
+    const app = await loseGps();
+    await app.reportPosition(5, { speedKmh: 0 });
+
+    await app.advanceMinutes(2);
+
+    expect(app.listTitles()).toEqual([GPS_TITLE]);
+  });
+
   it('says that alerts are paused when a parked phone drives off with only inaccurate positions', async () => {
     const app = await launchTrip();
     await app.advanceMinutes(5);
@@ -185,6 +194,18 @@ describe('without a network', () => {
       title: 'Heavy rain in 25 km',
       body: 'Caution · 15 min · Forecast from 08:00',
     });
+  });
+
+  it('warns of a known hazard on the first pass of a road that is driven twice', async () => {
+    const app = await launchTrip({
+      route: buildRoute([0, 300, 0]),
+      areas: [[150, 150, HEAVY_RAIN]],
+    });
+    app.services.network.setOnline(false);
+
+    await app.driveMinutes(76, 60_000);
+
+    expect(app.listTitles()).toEqual([WEATHER_TITLE, 'Heavy rain in 25 km']);
   });
 
   it('keeps applying a loaded alert', async () => {

@@ -234,6 +234,19 @@ describe('storage', () => {
     expect(noticeTexts).toEqual([expect.stringMatching(/^Couldn’t save/)]);
   });
 
+  it('stores one copy of the path while the trip record cannot be written', async () => {
+    const services = createTripServices();
+    const { writeItem } = services.storage;
+    services.storage.writeItem = (key, value) =>
+      key === 'trip' ? Promise.reject(new Error()) : writeItem(key, value);
+    const app = await launchTrip({ services });
+    const earlierKeys = listDataKeys(services);
+
+    await app.driveMinutes(5);
+
+    expect(listDataKeys(services)).toEqual(earlierKeys);
+  });
+
   it('reports an unreadable trip and leaves its record untouched', async () => {
     const services = createTripServices();
     services.storage.items.set('trip', '{"version":1,"data":');

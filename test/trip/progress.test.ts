@@ -61,7 +61,8 @@ describe('progress', () => {
       offsetPoint(buildPlace(40), 90, 10_000),
       offsetPoint(start, 90, 10_000),
     ];
-    const path = buildStraightPath([start, ...corners, end]);
+    // At 80 km/h a bubble lies every 20 km.
+    const path = buildStraightPath([start, ...corners, end], 80);
     const route = sampleRoute(
       { origin: start, destination: end, stops: [], stopOrderManual: false },
       { ...path, legEndIndexes: path.legEndIndexes.slice(-1) },
@@ -72,7 +73,7 @@ describe('progress', () => {
     const app = await launchTrip({ services, route });
 
     expect(app.getTrip().progressM).toBe(0);
-    expect(app.getTexts().headline).toBe('Ice risk in 50 km');
+    expect(app.getTexts().headline).toBe('Ice risk in 40 km');
   });
 
   it('does not end a round trip when the driver leaves its origin the wrong way', async () => {
@@ -85,12 +86,14 @@ describe('progress', () => {
   });
 
   it('resumes on the return leg after a relaunch and repeats no notification', async () => {
+    // At 80 km/h the bubbles lie at km 0, 20, 40, 50, 70, 90 and 100.
+    const route = buildRoute([0, 50, 0], { speedKmh: 80 });
     const areas = [
-      [25, 25, ICE],
-      [0, 0, HEAVY_RAIN],
+      [10, 10, HEAVY_RAIN],
+      [20, 20, ICE],
     ];
-    const app = await launchTrip({ route: buildRoute([0, 50, 0]), areas });
-    await app.driveMinutes(42);
+    const app = await launchTrip({ route, areas });
+    await app.driveMinutes(52.5);
 
     const relaunched = await launchStores(
       createRelaunchServices(app.services, ...areas),
@@ -98,8 +101,21 @@ describe('progress', () => {
     await relaunched.reportPosition(30, { headingDeg: 180 });
 
     expect(getProgressKm(relaunched)).toBe(70);
-    expect(relaunched.getTexts().headline).toBe('Ice risk in 5 km');
+    expect(relaunched.getTexts().headline).toBe('Heavy rain in 20 km');
+    expect(app.listTitles()).toEqual([
+      'Ice risk in 20 km',
+      'Heavy rain in 20 km',
+    ]);
     expect(relaunched.listTitles()).toEqual([]);
+  });
+
+  it('stays at the origin while the driver is in a car park 400 m from the road', async () => {
+    const app = await launchAt(0, offsetPoint(buildPlace(0), 90, 400));
+
+    await app.advanceMinutes(5);
+
+    expect(app.getTexts().headline).toBe('No hazards ahead');
+    expect(app.services.router.requests).toEqual([]);
   });
 
   it('catches up after a long tunnel', async () => {
@@ -195,5 +211,61 @@ describe('arrival', () => {
     expect(activeTrip).toBeNull();
     expect(arrivedTrip.route.itinerary.destination.label).toBe('Km 10');
     expect(app.services.location.mode).toBe('off');
+  });
+
+  it('ends the trip of a driver who parks 300 m before the destination', async () => {
+    const app = await launchTrip({ route: buildRoute([0, 10]) });
+    await app.driveMinutes(5.7);
+
+    await app.parkVehicle(buildPlace(9.7));
+
+    expect(app.getTrip()).toBeNull();
+  });
+
+  describe('with a destination 60 m beside km 30 of the way to a stop', () => {
+    const destination = { ...offsetPoint(buildPlace(30), 90, 60), label: 'B' };
+    const stop = { ...buildPlace(60), dwellS: 600 };
+    const route = sampleRoute(
+      {
+        origin: buildPlace(0),
+        stops: [stop],
+        destination,
+        stopOrderManual: false,
+      },
+      buildStraightPath([buildPlace(0), stop, destination]),
+    );
+
+    it('continues when the driver passes it', async () => {
+      const app = await launchTrip({ route });
+
+      await app.driveMinutes(21);
+
+      expect(getProgressKm(app)).toBe(35);
+    });
+
+    it('continues when the first position after a GPS outage lies at it', async () => {
+      const app = await launchTrip({ route });
+      await app.driveMinutes(3);
+      app.simulator.setDriveState({ hasGps: false });
+      await app.advanceMinutes(30, MINUTE_MS);
+
+      await app.reportPosition(30, { lon: destination.lon, speedKmh: 0 });
+
+      expect(getProgressKm(app)).toBe(30);
+    });
+  });
+
+  it('keeps the stop of a round trip when the driver turns back after 2 km', async () => {
+    const app = await launchTrip({ route: buildRoute([0, 50, 0]) });
+    app.services.router.setFailure('server');
+    await app.driveMinutes(1.2);
+    app.simulator.store.setState({ isDriving: false });
+
+    for (const km of [1.5, 1, 0.5, 0]) {
+      await app.advanceMinutes(0.5);
+      await app.reportPosition(km, { speedKmh: 60, headingDeg: 180 });
+    }
+
+    expect(app.getTrip().nextStop.label).toBe('Km 50');
   });
 });

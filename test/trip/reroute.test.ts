@@ -1,9 +1,11 @@
+import { buildStraightPath } from '../../dev/fakes/buildStraightPath';
 import { offsetPoint } from '../../dev/simulation/createDriveSimulator';
-import { buildAlert, buildPlace, buildRoute } from '../builders';
+import { buildAlert, buildPlace, buildRoute, getKm } from '../builders';
 import {
   createRelaunchServices,
   createTripServices,
   HEAVY_RAIN,
+  ICE,
   launchStores,
   launchTrip,
 } from './tripHarness';
@@ -68,6 +70,30 @@ describe('leaving the route', () => {
     await app.driveMinutes(10);
 
     expect(app.listTitles()).toEqual(['Off route']);
+  });
+
+  it('sends one notification while the driver ignores each new route', async () => {
+    const app = await launchTrip({ route: buildRoute([0, 300]) });
+
+    for (let minute = 0; minute < 30; minute++) {
+      await app.reportPosition(0, {
+        ...offsetPoint(buildPlace(0), 90, minute * 1500),
+        headingDeg: 90,
+      });
+      await app.advanceMinutes(1);
+    }
+
+    expect(app.listTitles()).toEqual(['Off route']);
+  });
+
+  it('slows the retries of a failing router to one every four minutes', async () => {
+    const app = await leaveRoute({ routerFailure: 'server' });
+
+    await app.advanceMinutes(0.5);
+    await app.parkVehicle();
+    await app.advanceMinutes(57, 30_000);
+
+    expect(app.services.router.requests).toHaveLength(18);
   });
 
   it('re-routes a driver who starts away from the route', async () => {
@@ -136,6 +162,74 @@ describe('leaving the route', () => {
     const relaunched = await launchStores(createRelaunchServices(app.services));
 
     expect(relaunched.getTexts().remainingDistanceText).toBe('82 km');
+  });
+});
+
+describe('a new route whose forecast cannot be fetched', () => {
+  const WEATHER_TITLE = 'Live weather is unavailable';
+
+  /** Leaves a 100 km route at km 20. The new route rejoins it at `rejoinKm`. */
+  async function rerouteWithoutForecast(rejoinKm, areas) {
+    const app = await leaveRoute({ route: buildRoute([0, 100]), areas });
+    app.services.forecastSource.setFailure('server');
+    app.services.router.setRoadNetwork({
+      findPath([origin, destination]) {
+        const path = buildStraightPath([
+          origin,
+          buildPlace(rejoinKm),
+          destination,
+        ]);
+        return { ...path, legEndIndexes: path.legEndIndexes.slice(1) };
+      },
+    });
+    await app.advanceMinutes(0.5);
+    return app;
+  }
+
+  it('warns of a known hazard at its own location', async () => {
+    const app = await rerouteWithoutForecast(24, [[75, 75, ICE]]);
+
+    await app.driveMinutes(19);
+
+    expect(app.listTitles()).toEqual([WEATHER_TITLE, 'Ice risk in 25 km']);
+    expect(app.getTrip().nextHazard.section.bubble.lat).toBeCloseTo(
+      buildPlace(75).lat,
+      4,
+    );
+  });
+
+  it('warns of a known hazard that the new route joins partway', async () => {
+    const app = await rerouteWithoutForecast(60, [[50, 50, ICE]]);
+
+    await app.driveMinutes(10);
+
+    expect(app.listTitles()).toEqual([WEATHER_TITLE, 'Ice risk in 25 km']);
+  });
+
+  it('warns of a known hazard after a relaunch', async () => {
+    const app = await rerouteWithoutForecast(24, [[75, 75, ICE]]);
+    const services = createRelaunchServices(app.services);
+    services.forecastSource.setFailure('server');
+
+    const relaunched = await launchStores(services);
+    await relaunched.driveMinutes(19);
+
+    expect(relaunched.listTitles()).toEqual(['Ice risk in 25 km']);
+  });
+
+  it('shows the road that the old route did not cover as unavailable', async () => {
+    const app = await rerouteWithoutForecast(80, []);
+
+    expect(app.getTrip().forecast.bubbles[1].dataState).toBe('unavailable');
+    expect(app.getTexts().headline).toBe('Weather unavailable');
+  });
+
+  it('adds no bubble to the road that both routes share', async () => {
+    const app = await rerouteWithoutForecast(24, []);
+
+    expect(
+      app.getTrip().route.points.map(point => Math.round(getKm(point))),
+    ).toEqual([20, 24, 25, 50, 75, 100]);
   });
 });
 

@@ -83,6 +83,20 @@ export function createTripControls(services, stores) {
       await advanceMinutes(minutes, tickMs);
     },
 
+    /** Stops the vehicle, at `point` if given, and reports it there for three minutes. */
+    async parkVehicle(point = {}) {
+      simulator.store.setState({ isDriving: false });
+      for (let minute = 0; minute <= 3; minute++) {
+        await advanceMinutes(minute === 0 ? 0 : 1, MINUTE_MS);
+        services.location.emitPosition({
+          ...point,
+          time: services.clock.getTime(),
+          speedKmh: 0,
+          headingDeg: null,
+        });
+      }
+    },
+
     /** Reports a vehicle that heads north at `km`. */
     async reportPosition(km, changes = {}) {
       const { lat, lon } = buildPlace(km);

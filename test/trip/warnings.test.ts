@@ -138,6 +138,47 @@ describe('hazard notifications', () => {
     expect(app.listTitles()).toEqual(['Ice risk in 25 km']);
   });
 
+  it('warns of a hazard in the hour into which a traffic jam moves the ETA', async () => {
+    const services = createTripServices();
+    const getIce = buildWeatherModel([50, 50, ICE]);
+    services.forecastSource.setWeather((point, time) =>
+      time > NOW ? getIce(point) : {},
+    );
+    const app = await launchTrip({ services });
+    await app.driveMinutes(18);
+    await app.parkVehicle();
+
+    await app.advanceMinutes(26, MINUTE_MS);
+    const earlierTitles = app.listTitles();
+    await app.advanceMinutes(2, MINUTE_MS);
+
+    expect(earlierTitles).toEqual([]);
+    expect(app.listTitles()).toEqual(['Ice risk in 20 km']);
+  });
+
+  it('warns once of a hazard at the destination of a 12 km commute', async () => {
+    const app = await launchTrip({
+      route: buildRoute([0, 12], { speedKmh: 60 }),
+      areas: [[12, 12, ICE]],
+      settings: { leadMinutes: 5 },
+    });
+
+    await app.driveMinutes(13);
+
+    expect(app.listTitles()).toEqual(['Ice risk in 5 km']);
+  });
+
+  it('sends one more when a vehicle change raises the hazard to danger, and none when it is undone', async () => {
+    const app = await launchTrip({ areas: [[25, 25, ICE]] });
+
+    for (const vehicleType of ['motorcycle', 'sedan', 'motorcycle']) {
+      await app.stores.settings.getState().updateSettings({ vehicleType });
+      await app.advanceMinutes(0.2);
+    }
+
+    expect(app.services.haptics.playedPatterns).toEqual(['caution', 'danger']);
+  });
+
   it('announces an updated alert once and drops it when it leaves the feed', async () => {
     const services = createTripServices();
     const area = { startKm: 20, endKm: 120 };
@@ -175,6 +216,20 @@ describe('haptics', () => {
       delivery: 'silent',
       watchCount: 1,
     });
+  });
+
+  it('plays one danger haptic on the watch of a rider five minutes before ice', async () => {
+    const services = createTripServices([50, 50, ICE]);
+    activateWatch(services);
+    const settings = { vehicleType: 'motorcycle', leadMinutes: 5 };
+    const app = await launchTrip({ services, settings });
+
+    await app.driveMinutes(40);
+
+    expect(app.listTitles()).toEqual(['Ice risk in 8.3 km']);
+    expect(services.surfacePublisher.watchHaptics).toMatchObject([
+      { level: 'danger' },
+    ]);
   });
 
   it('leaves the haptic to the notification in the background', async () => {

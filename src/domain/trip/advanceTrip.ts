@@ -1,11 +1,17 @@
 import { difference } from 'es-toolkit';
 import type { RouteWeather } from '../forecast/routeWeather';
-import { isMoving } from '../geo/position';
 import type { Position } from '../geo/types';
 import { getRouteLengthM } from '../route/measurePath';
 import { getTravelTimeS } from '../route/schedule';
 import type { VehicleType } from '../settings/types';
-import { type EpochMs, MINUTE_MS, MINUTE_S, SECOND_MS } from '../time/units';
+import {
+  DAY_MS,
+  type EpochMs,
+  MINUTE_MS,
+  MINUTE_S,
+  SECOND_MS,
+} from '../time/units';
+import { listFaults, type TripFault } from './faults';
 import type { IndexedRoute } from './matchPosition';
 import { type NotifiedHazard, recordDueHazards } from './notifiedHazards';
 import {
@@ -29,17 +35,10 @@ import type { ActiveTrip, HazardAhead, Trip } from './types';
 
 /** ETAs that are off by more than this are recomputed before the next minute. */
 const MAX_ETA_DRIFT_MS = 5 * MINUTE_MS;
-/** A re-route normally ends the off-route state well before this. */
-const OFF_ROUTE_WARNING_DELAY_MS = 2 * MINUTE_MS;
-
-/** Reasons why warnings cannot be relied on. Each is announced once while it lasts. */
-export const TRIP_FAULTS = [
-  'gpsLost',
-  'weatherUnavailable',
-  'offRoute',
-] as const;
-
-export type TripFault = (typeof TRIP_FAULTS)[number];
+/** Outlasts a trucker's 34-hour rest. A trip without progress for this long is abandoned. */
+const IDLE_TIMEOUT_MS = 2 * DAY_MS;
+/** More than position noise and the drive around a car park. */
+const MIN_APPROACH_M = 1000;
 
 export interface TripEngineState {
   trip: Trip;
@@ -69,6 +68,7 @@ export interface TripStep {
   newHazards: HazardAhead[];
   newFaults: TripFault[];
   hasArrived: boolean;
+  isAbandoned: boolean;
 }
 
 function updateTracking(
@@ -76,9 +76,20 @@ function updateTracking(
   { now, position, locationAccess }: TripInput,
 ): Tracking {
   if (locationAccess !== 'granted') {
-    return createTracking(tracking.progress, now);
+    return createTracking(tracking.progress, now, tracking.closestApproach);
   }
   return position ? applyPosition(route, tracking, position, now) : tracking;
+}
+
+function updateClosestApproach(
+  route: IndexedRoute,
+  tracking: Tracking,
+  now: EpochMs,
+): Tracking {
+  const remainingM = getRouteLengthM(route) - tracking.progress.distanceM;
+  return remainingM <= tracking.closestApproach.remainingM - MIN_APPROACH_M
+    ? { ...tracking, closestApproach: { remainingM, time: now } }
+    : tracking;
 }
 
 function updateForecast(
@@ -95,31 +106,6 @@ function updateForecast(
   return isCurrent ? forecast : computeTripForecast(route, progressM, input);
 }
 
-/** A fault stays announced until its recovery is certain, also across a relaunch. */
-function listFaults(
-  { gpsState, dataStateAhead, updatedAt }: ActiveTrip,
-  { position, unmatchedSince }: Tracking,
-  notifiedFaults: TripFault[],
-): TripFault[] {
-  const isPresent: Record<TripFault, boolean> = {
-    gpsLost: gpsState === 'lost',
-    weatherUnavailable: dataStateAhead === 'unavailable',
-    offRoute:
-      gpsState === 'ok' &&
-      position !== null &&
-      isMoving(position) &&
-      updatedAt - (unmatchedSince ?? updatedAt) >= OFF_ROUTE_WARNING_DELAY_MS,
-  };
-  const isResolved: Record<TripFault, boolean> = {
-    gpsLost: gpsState === 'ok',
-    weatherUnavailable: dataStateAhead === 'ok',
-    offRoute: position !== null && unmatchedSince === null,
-  };
-  return TRIP_FAULTS.filter(fault =>
-    notifiedFaults.includes(fault) ? !isResolved[fault] : isPresent[fault],
-  );
-}
-
 /** Applies one position or clock tick, and returns the warnings that became due. */
 export function advanceTrip(
   previous: TripEngineState,
@@ -127,7 +113,11 @@ export function advanceTrip(
 ): TripStep {
   const { trip, route } = previous;
   const { now, locationAccess } = input;
-  const tracking = updateTracking(previous, input);
+  const tracking = updateClosestApproach(
+    route,
+    updateTracking(previous, input),
+    now,
+  );
   const { progress } = tracking;
   const offsetS = getProgressOffsetS(route, progress, now);
   const departure = getLiveDeparture(route, progress, now);
@@ -170,6 +160,7 @@ export function advanceTrip(
     previous.notifiedHazards,
     isLocated ? listDueHazards(forecast.warningSections, location, leadS) : [],
     progress.distanceM,
+    now,
   );
   const notifiedFaults =
     locationAccess === 'granted'
@@ -181,5 +172,6 @@ export function advanceTrip(
     newHazards,
     newFaults: difference(notifiedFaults, previous.notifiedFaults),
     hasArrived: hasArrived(route, progress),
+    isAbandoned: now - tracking.closestApproach.time >= IDLE_TIMEOUT_MS,
   };
 }

@@ -17,6 +17,10 @@ const MAX_HEADING_DIFFERENCE_DEG = 100;
 const FORWARD_COST = 0.02;
 const MAX_FORWARD_COST_M = 100;
 const MAX_BACKWARD_COST_M = 150;
+/** Matches further apart than this, along the route, belong to separate passes. */
+const PASS_SEPARATION_M = 1000;
+/** A difference in `lateralM` up to this does not tell two passes apart. */
+const LATERAL_TOLERANCE_M = 100;
 
 /** A route with a spatial index, so that matching costs the same at any length. */
 export interface IndexedRoute extends SampledRoute {
@@ -90,15 +94,27 @@ export function isAlongHeading(match: RouteMatch, headingDeg: number): boolean {
   return Math.abs(differenceDeg) <= MAX_HEADING_DIFFERENCE_DEG;
 }
 
-/** Where the route passes a point twice, prefers the pass just after `referenceM`. */
+function getMatchCostM(match: RouteMatch, referenceM: number): number {
+  const advanceM = match.distanceM - referenceM;
+  return advanceM >= 0
+    ? match.lateralM + Math.min(advanceM * FORWARD_COST, MAX_FORWARD_COST_M)
+    : match.lateralM + Math.min(-advanceM, MAX_BACKWARD_COST_M);
+}
+
+/** Where the route passes a point twice, prefers the first pass after `referenceM`. */
 export function selectBestMatch(
   matches: RouteMatch[],
   referenceM: number,
 ): RouteMatch | undefined {
-  return minBy(matches, ({ distanceM, lateralM }) => {
-    const advanceM = distanceM - referenceM;
-    return advanceM >= 0
-      ? lateralM + Math.min(advanceM * FORWARD_COST, MAX_FORWARD_COST_M)
-      : lateralM + Math.min(-advanceM, MAX_BACKWARD_COST_M);
-  });
+  const best = minBy(matches, match => getMatchCostM(match, referenceM));
+  if (!best) {
+    return undefined;
+  }
+  const earlierMatches = matches.filter(
+    ({ distanceM, lateralM }) =>
+      distanceM >= referenceM &&
+      distanceM < best.distanceM - PASS_SEPARATION_M &&
+      lateralM <= best.lateralM + LATERAL_TOLERANCE_M,
+  );
+  return selectBestMatch(earlierMatches, referenceM) ?? best;
 }

@@ -3,6 +3,7 @@ import { isAtLeast } from '../hazard/levels';
 import type { Level } from '../hazard/types';
 import { getPointAtDistance } from '../route/measurePath';
 import type { SampledRoute } from '../route/types';
+import { type EpochMs, HOUR_MS, MINUTE_MS } from '../time/units';
 import {
   type IndexedRoute,
   listMatches,
@@ -12,12 +13,18 @@ import type { HazardAhead, HazardSection } from './types';
 
 /** A record this far behind the driver is dropped. */
 const RETENTION_M = 50_000;
+/** A hazard that comes due this long after it last was, as after a night's rest, is a new one. */
+const RETENTION_MS = 6 * HOUR_MS;
+/** Each change of a record is a write to storage. */
+const RENEWAL_INTERVAL_MS = 10 * MINUTE_MS;
 
 /** A hazard that the driver has been warned of. */
 export interface NotifiedHazard extends DistanceRange {
   /** The hazard's kind, or an alert's event: its id changes with each update. */
   key: string;
   level: Level;
+  /** When the hazard was last due, to within `RENEWAL_INTERVAL_MS`. */
+  dueAt: EpochMs;
 }
 
 function getHazardKey({ kind, alert }: HazardSection): string {
@@ -32,7 +39,10 @@ export function recordDueHazards(
   notifiedHazards: NotifiedHazard[],
   dueHazards: HazardAhead[],
   progressM: number,
+  now: EpochMs,
 ): { notifiedHazards: NotifiedHazard[]; newHazards: HazardAhead[] } {
+  const isRetained = ({ endM, dueAt }: NotifiedHazard) =>
+    endM >= progressM - RETENTION_M && now - dueAt < RETENTION_MS;
   let records = notifiedHazards;
   const newHazards: HazardAhead[] = [];
   for (const hazard of dueHazards) {
@@ -40,6 +50,7 @@ export function recordDueHazards(
     const key = getHazardKey(hazard.section);
     const match = records.find(
       record =>
+        isRetained(record) &&
         record.key === key &&
         record.startM <= hazardRange.endM &&
         record.endM >= hazardRange.startM &&
@@ -48,13 +59,17 @@ export function recordDueHazards(
     if (!match) {
       newHazards.push(hazard);
       records = [
-        ...records.filter(({ endM }) => endM >= progressM - RETENTION_M),
-        { key, level, ...hazardRange },
+        ...records.filter(isRetained),
+        { key, level, dueAt: now, ...hazardRange },
       ];
-    } else if (match.endM < hazardRange.endM) {
+    } else if (
+      match.endM < hazardRange.endM ||
+      now - match.dueAt >= RENEWAL_INTERVAL_MS
+    ) {
       // A hazard that moves along the route stays the same hazard.
+      const endM = Math.max(match.endM, hazardRange.endM);
       records = records.map(record =>
-        record === match ? { ...match, endM: hazardRange.endM } : record,
+        record === match ? { ...match, endM, dueAt: now } : record,
       );
     }
   }

@@ -1,28 +1,12 @@
 import { sumBy } from 'es-toolkit';
-import { getDistanceM } from '../geo/measure';
-import type { Position } from '../geo/types';
 import {
   findFractionalIndex,
-  getPointAtDistance,
   getRouteLengthM,
   interpolateTotal,
 } from '../route/measurePath';
 import type { SampledRoute, Stop } from '../route/types';
 import { type EpochMs, SECOND_MS } from '../time/units';
-import {
-  type IndexedRoute,
-  isAlongHeading,
-  listMatches,
-  MATCH_RADIUS_M,
-  selectBestMatch,
-} from './matchPosition';
 
-/** Progress moves at most this far between two positions, plus the drive in between. */
-const PROGRESS_TOLERANCE_M = 500;
-const MAX_SPEED_M_PER_S = 60;
-/** Below this speed a reported heading is noise. */
-const MIN_HEADING_SPEED_KMH = 15;
-const STOP_RADIUS_M = 200;
 const ARRIVAL_RADIUS_M = 100;
 
 export interface TripProgress {
@@ -45,7 +29,7 @@ interface RouteStop {
   distanceM: number;
 }
 
-function listRouteStops(route: SampledRoute): RouteStop[] {
+export function listRouteStops(route: SampledRoute): RouteStop[] {
   return route.itinerary.stops.map((stop, index) => ({
     stop,
     distanceM: route.cumulativeDistancesM[route.path.legEndIndexes[index]],
@@ -75,6 +59,19 @@ export function getStopVisit(
   }
   const elapsedS = (now - progress.stopReachedAt) / SECOND_MS;
   return { stop, elapsedS: Math.min(elapsedS, stop.dwellS) };
+}
+
+/** The most time that the driver gains by leaving one stop early, or by passing it. */
+export function getLongestRemainingDwellS(
+  route: SampledRoute,
+  progress: TripProgress,
+  now: EpochMs,
+): number {
+  const visit = getStopVisit(route, progress, now);
+  return Math.max(
+    visit ? visit.stop.dwellS - visit.elapsedS : 0,
+    ...listRemainingStops(route, progress).map(({ dwellS }) => dwellS),
+  );
 }
 
 /** Routed time from the origin to `distanceM`, with the dwell of the stops before it. */
@@ -118,74 +115,4 @@ export function hasArrived(
     progress.matchedAt !== null &&
     getRouteLengthM(route) - progress.distanceM <= ARRIVAL_RADIUS_M
   );
-}
-
-function findMatchedDistanceM(
-  route: IndexedRoute,
-  { distanceM, matchedAt }: TripProgress,
-  position: Position,
-  allowsJump: boolean,
-): number | undefined {
-  const { headingDeg, speedKmh, time } = position;
-  const hasHeading =
-    headingDeg !== null && (speedKmh ?? 0) >= MIN_HEADING_SPEED_KMH;
-  const matches = listMatches(route, position).filter(
-    match => !hasHeading || isAlongHeading(match, headingDeg),
-  );
-  const isNearProgress =
-    getDistanceM(getPointAtDistance(route, distanceM), position) <=
-    MATCH_RADIUS_M;
-  // Time spent at the origin must not bring the end of a round trip within reach.
-  const isAtOrigin = isNearProgress && distanceM <= MATCH_RADIUS_M;
-  const drivenS =
-    matchedAt === null || isAtOrigin
-      ? 0
-      : Math.abs(time - matchedAt) / SECOND_MS;
-  const minM = distanceM - PROGRESS_TOLERANCE_M;
-  const maxM = distanceM + PROGRESS_TOLERANCE_M + drivenS * MAX_SPEED_M_PER_S;
-
-  const reachableMatch = selectBestMatch(
-    matches.filter(match => match.distanceM >= minM && match.distanceM <= maxM),
-    distanceM,
-  );
-  if (reachableMatch || isNearProgress) {
-    return reachableMatch?.distanceM ?? distanceM;
-  }
-  return allowsJump
-    ? selectBestMatch(matches, distanceM)?.distanceM
-    : undefined;
-}
-
-/**
- * Returns the progress at `position`, or null when it is beside the route or
- * heads against it. Without `allowsJump`, only the road that the driver can
- * have reached since `progress` is searched.
- */
-export function matchProgress(
-  route: IndexedRoute,
-  progress: TripProgress,
-  position: Position,
-  allowsJump: boolean,
-): TripProgress | null {
-  const matchedM = findMatchedDistanceM(route, progress, position, allowsJump);
-  if (matchedM === undefined) {
-    return null;
-  }
-  const stopM = listRouteStops(route).find(
-    ({ distanceM }) => Math.abs(distanceM - matchedM) <= STOP_RADIUS_M,
-  )?.distanceM;
-  if (stopM === undefined) {
-    return {
-      distanceM: matchedM,
-      matchedAt: position.time,
-      stopReachedAt: null,
-    };
-  }
-  const earlierReachedAt =
-    stopM === progress.distanceM ? progress.stopReachedAt : null;
-  return {
-    distanceM: stopM,
-    matchedAt: position.time,
-    stopReachedAt: earlierReachedAt ?? position.time,
-  };
 }

@@ -1,10 +1,9 @@
-import { findCrossings } from '../alert/findCrossings';
-import type { RouteWeather } from '../forecast/routeWeather';
 import type { SampledRoute } from '../route/types';
 import type { TripEngineState } from './advanceTrip';
 import { indexRoute } from './matchPosition';
 import { transferNotifiedHazards } from './notifiedHazards';
 import { INITIAL_PROGRESS } from './progress';
+import { mergeBubblePoints } from './sharedRoad';
 
 /** Continues the trip on `sampledRoute`, which starts at the driver's position. */
 export function replaceRoute(
@@ -12,7 +11,12 @@ export function replaceRoute(
   sampledRoute: SampledRoute,
 ): TripEngineState {
   const { tracking } = state;
-  const route = indexRoute(sampledRoute);
+  const progressM = tracking.progress.distanceM;
+  const indexedRoute = indexRoute(sampledRoute);
+  const route = {
+    ...indexedRoute,
+    points: mergeBubblePoints(state.route, progressM, indexedRoute),
+  };
   const matchedAt = tracking.position?.time ?? null;
   return {
     ...state,
@@ -26,20 +30,8 @@ export function replaceRoute(
     notifiedHazards: transferNotifiedHazards(
       state.notifiedHazards,
       state.route,
-      tracking.progress.distanceM,
+      progressM,
       route,
     ),
-  };
-}
-
-/** Measures the known alerts along `route`, so that they apply until it is checked. */
-export function transferAlerts(
-  weather: RouteWeather,
-  route: SampledRoute,
-): RouteWeather {
-  const alerts = weather.alerts.crossings.map(({ alert }) => alert);
-  return {
-    ...weather,
-    alerts: { ...weather.alerts, crossings: findCrossings(route, alerts) },
   };
 }

@@ -1,4 +1,4 @@
-import { maxBy, takeWhile } from 'es-toolkit';
+import { sortBy, takeWhile } from 'es-toolkit';
 import type { RouteForecast } from '../forecast/routeForecast';
 import { isExpired } from '../forecast/series';
 import type { Hazard } from '../hazard/hazards';
@@ -33,9 +33,12 @@ function listWeatherSections(
       break;
     }
     const nextM = (bubbles[index + 1] ?? bubble).distanceFromStartM;
+    // A long stop has one bubble on arrival and one on leaving.
+    const isAfterRest =
+      bubbles[index - 1]?.distanceFromStartM === bubble.distanceFromStartM;
     if (!isAtLeast(risk.level, level)) {
       section = null;
-    } else if (section) {
+    } else if (section && !isAfterRest) {
       section.endM = nextM;
     } else {
       const { fetchedAt } = bubble;
@@ -134,9 +137,12 @@ export function selectNextHazard(
   leadS: number,
 ): HazardAhead | null {
   const dueHazards = listDueHazards(sections, location, leadS);
-  const current = maxBy(
+  const [current] = sortBy(
     dueHazards.filter(hazard => hazard.isInside),
-    ({ section }) => getLevelRank(section.level) + (section.alert ? 0 : 0.5),
+    [
+      ({ section }) => -getLevelRank(section.level),
+      ({ section }) => section.alert !== null,
+    ],
   );
   if (!current) {
     const next = sections.find(({ endM }) => endM > location.distanceM);

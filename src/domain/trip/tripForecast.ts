@@ -1,5 +1,4 @@
 import { takeWhile } from 'es-toolkit';
-
 import {
   computeRouteForecast,
   type RouteForecast,

@@ -58,14 +58,14 @@ export function describeHazardAhead(
   const distance = format.formatDistance(
     Math.max(distanceM, MIN_SHOWN_DISTANCE_M),
   );
+  // At a stop, a hazard can lie ahead in time only.
+  const isHere = !isInside && distanceM === 0;
+  const headlineKey = isInside ? 'trip.hazardFor' : 'trip.hazardIn';
   return {
     level,
     icon: kind,
     title: name,
-    headline: t(isInside ? 'trip.hazardFor' : 'trip.hazardIn', {
-      name,
-      distance,
-    }),
+    headline: t(isHere ? 'trip.hazardHere' : headlineKey, { name, distance }),
     levelText,
     detailText: joinDetails(
       levelText,
@@ -80,7 +80,7 @@ export function describeHazardAhead(
           time: format.formatRecentTime(expiredForecastAt, now),
         }),
     ),
-    distanceText: distance,
+    distanceText: isHere ? null : distance,
     hazardAt: isInside ? null : now + durationS * SECOND_MS,
   };
 }

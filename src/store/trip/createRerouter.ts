@@ -12,9 +12,9 @@ import { isOffRoute } from '../../domain/trip/tracking';
 import type { CoreStores } from '../createCoreStores';
 import type { TripState } from './types';
 
-const RETRY_DELAY_MS = 30 * SECOND_MS;
-/** Each new route is a whole new forecast, so a series of re-routes slows down. */
-const MAX_REROUTE_DELAY_MS = 4 * MINUTE_MS;
+const FIRST_DELAY_MS = 30 * SECOND_MS;
+/** The delay doubles with each request of a series, up to this. */
+const MAX_DELAY_MS = 4 * MINUTE_MS;
 const SERIES_TIMEOUT_MS = 15 * MINUTE_MS;
 
 interface RerouterOptions {
@@ -24,12 +24,12 @@ interface RerouterOptions {
 }
 
 export function createRerouter(
-  { services: { router, clock }, settings, notices, t }: CoreStores,
+  { services: { router, clock }, settings, device, notices, t }: CoreStores,
   { getState, onRoute, onStateChange }: RerouterOptions,
 ) {
   let pendingRequest: AbortController | null = null;
-  let nextAttemptAt: EpochMs = 0;
-  let seriesLength = 0;
+  let attemptedAt: EpochMs = 0;
+  let delayMs = 0;
   let lastOrigin: LatLng | null = null;
 
   function getOrigin(): LatLng {
@@ -82,17 +82,16 @@ export function createRerouter(
   async function reroute(): Promise<void> {
     const result = await requestRoute(listStops());
     const now = clock.getTime();
-    if (now - nextAttemptAt > SERIES_TIMEOUT_MS) {
-      seriesLength = 0;
-    }
+    // An attempt while offline reaches no server, so it needs no backoff.
+    const isSeries =
+      Math.abs(now - attemptedAt) <= SERIES_TIMEOUT_MS &&
+      device.getState().isOnline;
+    delayMs = isSeries ? Math.min(2 * delayMs, MAX_DELAY_MS) : FIRST_DELAY_MS;
+    attemptedAt = now;
     // The driver can have rejoined the route during the request.
     if (typeof result === 'string' || !isOffRoute(getState().tracking, now)) {
-      nextAttemptAt = now + RETRY_DELAY_MS;
       return;
     }
-    nextAttemptAt =
-      now + Math.min(RETRY_DELAY_MS * 2 ** seriesLength, MAX_REROUTE_DELAY_MS);
-    seriesLength++;
     lastOrigin = result.itinerary.origin;
     onRoute(result);
     notices.getState().showNotice(t('trip.reroute.done'));
@@ -106,7 +105,8 @@ export function createRerouter(
       // Far from any road, another request would return the same route.
       const hasMoved =
         !lastOrigin || getDistanceM(lastOrigin, getOrigin()) > MATCH_RADIUS_M;
-      if (!pendingRequest && now >= nextAttemptAt && hasMoved) {
+      const isDue = Math.abs(now - attemptedAt) >= delayMs;
+      if (!pendingRequest && isDue && hasMoved) {
         reroute();
       }
     },

@@ -11,14 +11,14 @@ import {
   type TripEngineState,
   type TripStep,
 } from '../../domain/trip/advanceTrip';
-import { getLiveDeparture } from '../../domain/trip/progress';
-import { replaceRoute, transferAlerts } from '../../domain/trip/replaceRoute';
-import type { LocationAccess } from '../../domain/trip/tracking';
 import {
   listTripNeeds,
   trimTripWeather,
   TRIP_REFRESH_INTERVAL_MS,
 } from '../../domain/trip/refresh';
+import { replaceRoute } from '../../domain/trip/replaceRoute';
+import { transferWeather } from '../../domain/trip/sharedRoad';
+import type { LocationAccess } from '../../domain/trip/tracking';
 import type { ActiveTrip } from '../../domain/trip/types';
 import type { Unsubscribe } from '../../services/Unsubscribe';
 import type { CoreStores } from '../createCoreStores';
@@ -30,7 +30,6 @@ import {
 import { createRerouter } from './createRerouter';
 import { createTripNotifier } from './createTripNotifier';
 import type { ResumableTrip, TripRecords } from './tripRecords';
-
 import type { TripState } from './types';
 
 const SAVE_INTERVAL_MS = MINUTE_MS;
@@ -41,6 +40,8 @@ interface TripMonitorOptions extends ResumableTrip {
   tripRecords: TripRecords;
   onChange(changes: Partial<TripState>): void;
   onArrival(activeTrip: ActiveTrip): void;
+  /** Resolves when the trip has ended. */
+  onAbandon(): Promise<void>;
 }
 
 function isLoading({ forecast }: TripEngineState): boolean {
@@ -57,7 +58,13 @@ export type TripMonitor = ReturnType<typeof createTripMonitor>;
 /** Feeds positions, clock ticks and weather to `advanceTrip`, and acts on each step. */
 export function createTripMonitor(
   stores: CoreStores,
-  { tripRecords, onChange, onArrival, ...initial }: TripMonitorOptions,
+  {
+    tripRecords,
+    onChange,
+    onArrival,
+    onAbandon,
+    ...initial
+  }: TripMonitorOptions,
 ) {
   const { location, settings, forecasts, alerts } = stores;
   const { clock } = stores.services;
@@ -103,12 +110,8 @@ export function createTripMonitor(
       return tripRecords.saveTrip(state);
     }
     weatherSavedAt = isLoading(state) ? -Infinity : now;
-    const trimmed = trimTripWeather(
-      weather,
-      getLiveDeparture(state.route, state.tracking.progress, now),
-    );
-    lastKnownWeather = trimmed;
-    return tripRecords.saveTrip(state, trimmed);
+    lastKnownWeather = trimTripWeather(weather, state, now);
+    return tripRecords.saveTrip(state, lastKnownWeather);
   }
 
   /** A warning is stored before it is announced, so that a relaunch cannot repeat it. */
@@ -143,6 +146,10 @@ export function createTripMonitor(
       onArrival(activeTrip);
       return;
     }
+    if (step.isAbandoned) {
+      onAbandon().then(notifier.announceAbandonment);
+      return;
+    }
     if (
       state.notifiedHazards !== previous.notifiedHazards ||
       !isEqual(state.notifiedFaults, previous.notifiedFaults) ||
@@ -168,8 +175,9 @@ export function createTripMonitor(
   }
 
   function switchRoute(route: SampledRoute): void {
+    const oldRoute = state.route;
     state = replaceRoute(state, route);
-    updateWeather(transferAlerts(weather, route));
+    updateWeather(transferWeather(weather, oldRoute, state.route));
     savedAt = -Infinity;
     weatherSavedAt = -Infinity;
     watchAlerts();

@@ -1,7 +1,7 @@
 import { maxBy } from 'es-toolkit';
 import { getLevelRank } from '../../domain/hazard/levels';
 import { type EpochMs, MINUTE_MS, SECOND_MS } from '../../domain/time/units';
-import type { TripFault } from '../../domain/trip/advanceTrip';
+import type { TripFault } from '../../domain/trip/faults';
 import type { ActiveTrip, HazardAhead } from '../../domain/trip/types';
 import { joinDetails } from '../../shared/format/createFormatter';
 import {
@@ -72,17 +72,23 @@ export function createTripNotifier(stores: CoreStores, tripId: string) {
     }
   }
 
-  /** The system shows this notification only if the app stops postponing it. */
-  function postponeWatchdog(now: EpochMs): void {
-    const notification = {
-      id: 'stopped',
+  function createStatusNotification(id: TripFault | 'stopped' | 'abandoned') {
+    return {
+      id,
       tripId,
-      title: t('trip.notifications.stopped.title'),
-      body: t('trip.notifications.stopped.body'),
+      title: t(`trip.notifications.${id}.title`),
+      body: t(`trip.notifications.${id}.body`),
       delivery: getDelivery(),
     } as const;
+  }
+
+  /** The system shows this notification only if the app stops postponing it. */
+  function postponeWatchdog(now: EpochMs): void {
     reportFailure(
-      pushChannel.scheduleNotification(notification, now + WATCHDOG_DELAY_MS),
+      pushChannel.scheduleNotification(
+        createStatusNotification('stopped'),
+        now + WATCHDOG_DELAY_MS,
+      ),
     );
   }
 
@@ -127,16 +133,19 @@ export function createTripNotifier(stores: CoreStores, tripId: string) {
     async announceFault(fault: TripFault) {
       if (!isStopped) {
         await reportFailure(
-          pushChannel.showNotification({
-            id: fault,
-            tripId,
-            title: t(`trip.notifications.${fault}.title`),
-            body: t(`trip.notifications.${fault}.body`),
-            delivery: getDelivery(),
-          }),
+          pushChannel.showNotification(createStatusNotification(fault)),
         );
       }
     },
+
+    /** Call it after `stopNotifying`, which removes every notification. */
+    announceAbandonment: () =>
+      reportFailure(
+        pushChannel.showNotification({
+          ...createStatusNotification('abandoned'),
+          delivery: 'silent',
+        }),
+      ),
 
     /** Keeps the ongoing status and the watchdog current. It needs the location permission. */
     reportActivity(activeTrip: ActiveTrip) {

@@ -1,4 +1,3 @@
-import { Mutex } from 'es-toolkit';
 import uuid from 'react-native-uuid';
 import { z } from 'zod';
 import type { RouteWeather } from '../../domain/forecast/routeWeather';
@@ -6,13 +5,12 @@ import { LEVELS } from '../../domain/hazard/types';
 import { sampleRoute } from '../../domain/route/sampleRoute';
 import type { RoutePath } from '../../domain/route/types';
 import type { EpochMs } from '../../domain/time/units';
-import {
-  TRIP_FAULTS,
-  type TripEngineState,
-} from '../../domain/trip/advanceTrip';
+import type { TripEngineState } from '../../domain/trip/advanceTrip';
+import { TRIP_FAULTS } from '../../domain/trip/faults';
 import { indexRoute } from '../../domain/trip/matchPosition';
 import { createTracking } from '../../domain/trip/tracking';
 import type { Trip } from '../../domain/trip/types';
+import { createWriteQueue } from '../storage/createWriteQueue';
 import {
   readSavedForecast,
   writeSavedForecast,
@@ -44,12 +42,14 @@ const recordSchema = z.object({
         matchedAt: z.number().nullable(),
         stopReachedAt: z.number().nullable(),
       }),
+      closestApproach: z.object({ remainingM: z.number(), time: z.number() }),
       notifiedHazards: z.array(
         z.object({
           key: z.string(),
           level: z.enum(LEVELS),
           startM: z.number(),
           endM: z.number(),
+          dueAt: z.number(),
         }),
       ),
       notifiedFaults: z.array(z.enum(TRIP_FAULTS)),
@@ -73,20 +73,22 @@ const getDataPrefix = (revisionId: string) => `${DATA_PREFIX}${revisionId}/`;
  */
 export function createTripRecords(context: StoreContext) {
   const { records } = context;
-  const mutex = new Mutex();
+  const enqueue = createWriteQueue();
+  /** The revision whose path is stored. */
   let storedRevision: { id: string; path: RoutePath } | null = null;
+  let hasUnusedData = false;
   let isFailing = false;
 
   /** Reports only the first of consecutive failures: a trip writes every minute. */
-  async function enqueueWrite(write: () => Promise<void>): Promise<void> {
-    await mutex.acquire();
-    if (isFailing) {
-      const [result] = await Promise.allSettled([write()]);
-      isFailing = result.status === 'rejected';
-    } else {
-      isFailing = !(await reportFailedWrite(context, write()));
-    }
-    mutex.release();
+  function enqueueWrite(write: () => Promise<void>): Promise<void> {
+    return enqueue(async () => {
+      if (isFailing) {
+        const [result] = await Promise.allSettled([write()]);
+        isFailing = result.status === 'rejected';
+      } else {
+        isFailing = !(await reportFailedWrite(context, write()));
+      }
+    });
   }
 
   const writeRecord = (record: z.infer<typeof recordSchema>) =>
@@ -103,25 +105,28 @@ export function createTripRecords(context: StoreContext) {
   async function writeState(state: TripEngineState): Promise<string> {
     const { trip, route, tracking, notifiedHazards, notifiedFaults } = state;
     const { path, itinerary } = route;
-    const storedId = storedRevision?.path === path ? storedRevision.id : null;
-    const revisionId = storedId ?? uuid.v4();
-    if (storedId === null) {
-      await writePath(records, `${getDataPrefix(revisionId)}path`, path);
+    if (storedRevision?.path !== path) {
+      const id = uuid.v4();
+      await writePath(records, `${getDataPrefix(id)}path`, path);
+      storedRevision = { id, path };
+      hasUnusedData = true;
     }
-    const { progress } = tracking;
+    const revisionId = storedRevision.id;
+    const { progress, closestApproach } = tracking;
     await writeRecord({
       trip,
       session: {
         revisionId,
         itinerary,
         progress,
+        closestApproach,
         notifiedHazards,
         notifiedFaults,
       },
     });
-    if (storedId === null) {
-      storedRevision = { id: revisionId, path };
+    if (hasUnusedData) {
       await removeUnusedData();
+      hasUnusedData = false;
     }
     return revisionId;
   }
@@ -156,7 +161,8 @@ export function createTripRecords(context: StoreContext) {
       if (!record?.session) {
         return null;
       }
-      const { revisionId, itinerary, progress, ...notified } = record.session;
+      const { revisionId, itinerary, progress, closestApproach, ...notified } =
+        record.session;
       const prefix = getDataPrefix(revisionId);
       const path = await readPath(records, `${prefix}path`);
       if (path.legEndIndexes.length !== itinerary.stops.length + 1) {
@@ -164,12 +170,15 @@ export function createTripRecords(context: StoreContext) {
       }
       storedRevision = { id: revisionId, path };
       const saved = await readSavedForecast(records, `${prefix}weather`);
+      const route = sampleRoute(itinerary, path);
+      // After a re-route, the points include those of the earlier route.
+      const points = saved?.weather.points ?? route.points;
       return {
         state: {
           ...notified,
           trip: record.trip,
-          route: indexRoute(sampleRoute(itinerary, path)),
-          tracking: createTracking(progress, now),
+          route: indexRoute({ ...route, points }),
+          tracking: createTracking(progress, now, closestApproach),
           forecast: null,
         },
         weather: saved?.weather ?? null,

@@ -34,6 +34,7 @@ export function createTripStore(stores: CoreStores): TripStore {
         store.setState({ arrivedTrip });
         stopMonitor();
       },
+      onAbandon: stopMonitor,
     });
   }
 
