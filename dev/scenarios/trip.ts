@@ -47,8 +47,8 @@ async function driveTrip(
   if (drivenMinutes > 0) {
     context.simulator.setDriveState({ isDriving: true });
   }
-  for (let left = drivenMinutes; left > 0; left -= 30) {
-    await advanceMinutes(context, Math.min(left, 30));
+  for (let minute = 0; minute < drivenMinutes; minute += 30) {
+    await advanceMinutes(context, Math.min(drivenMinutes - minute, 30));
   }
   context.navigation.navigate('Trip');
 }
@@ -90,6 +90,11 @@ export const scenarios: Scenario[] = [
       context.simulator.moveTo(stop?.distanceFromStartM ?? 0);
       await advanceMinutes(context, 3);
     },
+  },
+  {
+    name: 'trip-nearing-destination',
+    setUpApp: context =>
+      driveTrip(context, { destination: 'Pueblo, CO', drivenMinutes: 86 }),
   },
   { name: 'trip-off-route', setUpApp: leaveRoute },
   { name: 'trip-off-route-landscape', isLandscape: true, setUpApp: leaveRoute },

@@ -84,6 +84,8 @@ export function createDriveSimulator(
   /** Null until the vehicle is first placed on the current route. */
   let distanceM: number | null = null;
   let movedAt = clock.getTime();
+  /** Set by Park. A real receiver keeps reporting at a standstill. */
+  let isHalted = false;
 
   function moveTo(newDistanceM: number): void {
     const { isDriving, isOffRoute, hasGps } = store.getState();
@@ -114,6 +116,8 @@ export function createDriveSimulator(
     movedAt = now;
     if (store.getState().isDriving) {
       driveFor(elapsedS);
+    } else if (isHalted) {
+      driveFor(0);
     }
   });
 
@@ -134,6 +138,8 @@ export function createDriveSimulator(
 
     setDriveState(changes: Partial<DriveState>): void {
       store.setState(changes);
+      isHalted =
+        changes.isDriving === undefined ? isHalted : !changes.isDriving;
       driveFor(0);
     },
 

@@ -44,7 +44,7 @@ describe('describeTrip', () => {
 
   it('says how far a hazard lasts from inside it', async () => {
     expect(await describeAfter(33, [50, 75, HEAVY_RAIN])).toMatchObject({
-      headline: 'Heavy rain for the next 45 km',
+      headline: 'Heavy rain for 45 km',
       detailText: 'Caution · now',
       hazardAt: null,
     });

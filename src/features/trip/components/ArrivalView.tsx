@@ -47,11 +47,7 @@ export function ArrivalView({ trip, onDone }: ArrivalViewProps) {
     <Screen
       header={null}
       footer={
-        <Button
-          label={t('trip.arrived.action')}
-          onPress={onDone}
-          style={styles.button}
-        />
+        <Button label={t('trip.arrived.action')} onPress={onDone} isLarge />
       }
     >
       <ScrollView
@@ -104,5 +100,4 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
   },
-  button: { minHeight: sizes.drivingTouchTarget },
 });

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import {
   ScrollView,
   StyleSheet,
@@ -6,9 +6,9 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { findPointAtDistance } from '../../../domain/route/schedule';
 import type { ActiveTrip } from '../../../domain/trip/types';
 import { AlertBanners } from '../../../shared/components/AlertBanners';
+import { MapCredits } from '../../../shared/components/map/MapCredits';
 import { RouteMap } from '../../../shared/components/map/RouteMap';
 import { describeTrip } from '../../../shared/format/tripTexts';
 import { useFormatter } from '../../../shared/hooks/useFormatter';
@@ -16,6 +16,7 @@ import { useRadarLayer } from '../../../shared/hooks/useRadarLayer';
 import { useWakeLock } from '../../../shared/hooks/useWakeLock';
 import { colors, sizes, spacing } from '../../../shared/theme';
 import { useFollowCamera } from '../hooks/useFollowCamera';
+import { useLabelledBubbles } from '../hooks/useLabelledBubbles';
 import { useMapArea } from '../hooks/useMapArea';
 import { HazardCard } from './HazardCard';
 import { MapControls } from './MapControls';
@@ -44,17 +45,18 @@ export function DrivingView({ trip, onBack, onEnd }: DrivingViewProps) {
     null,
   );
   const [isRadarOn, setIsRadarOn] = useState(true);
-  const mapArea = useMapArea();
+  const mapArea = useMapArea(isLandscape);
   const follow = useFollowCamera(trip, mapArea.padding);
-  const radar = useRadarLayer({ isOn: isRadarOn, center: follow.center });
+  const radar = useRadarLayer({ isOn: isRadarOn, center: follow.view.center });
   useWakeLock();
 
   const { route, forecast } = trip;
-  const passedIndex = findPointAtDistance(route.points, trip.progressM).index;
-  const bubblesAhead = useMemo(
-    () => forecast.bubbles.slice(passedIndex + 1),
-    [forecast, passedIndex],
+  const labelledBubbles = useLabelledBubbles(
+    trip,
+    follow.isFollowing ? follow.view : null,
+    { mapHeight: height, roadHeight: mapArea.roadHeight },
   );
+  const credits = <MapCredits weatherCredit={radar.credit} />;
   const texts = describeTrip(format, trip);
 
   return (
@@ -65,7 +67,7 @@ export function DrivingView({ trip, onBack, onEnd }: DrivingViewProps) {
         underlay={radar.scene}
         camera={follow.camera}
         position={trip.gpsState === 'ok' ? trip.position : null}
-        labelledBubbles={bubblesAhead}
+        labelledBubbles={labelledBubbles}
         onUserMove={follow.stopFollowing}
       />
       <View
@@ -93,11 +95,13 @@ export function DrivingView({ trip, onBack, onEnd }: DrivingViewProps) {
             />
             <StatusBanner trip={trip} />
           </ScrollView>
+          {isLandscape && credits}
         </View>
         <View style={styles.mapArea} onLayout={mapArea.onLayout}>
           <MapControls
             trip={trip}
-            radar={radar}
+            radarView={radar.view}
+            credits={!isLandscape && credits}
             isRadarOn={isRadarOn}
             isFollowing={follow.isFollowing}
             height={mapArea.height}
@@ -136,7 +140,11 @@ const styles = StyleSheet.create({
   },
   landscape: { flexDirection: 'row' },
   topColumn: { flexShrink: 1 },
-  sideColumn: { width: '48%', pointerEvents: 'box-none' },
+  sideColumn: {
+    width: '52%',
+    justifyContent: 'space-between',
+    pointerEvents: 'box-none',
+  },
   scroll: { flexGrow: 0 },
   stack: { gap: spacing.sm },
   mapArea: {

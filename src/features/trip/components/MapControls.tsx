@@ -1,11 +1,11 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ActiveTrip } from '../../../domain/trip/types';
-import { MapCredits } from '../../../shared/components/map/MapCredits';
 import { RadarChip } from '../../../shared/components/RadarChip';
 import { RoundButton } from '../../../shared/components/RoundButton';
-import type { useRadarLayer } from '../../../shared/hooks/useRadarLayer';
 import { spacing } from '../../../shared/theme';
+import type { RadarView } from '../../../store/radar/radarStore';
 import { ProgressRail } from './ProgressRail';
 
 /** Below this height the rail stands beside the buttons instead of above them. */
@@ -13,7 +13,9 @@ const MIN_STACKED_HEIGHT = 280;
 
 interface MapControlsProps {
   trip: ActiveTrip;
-  radar: ReturnType<typeof useRadarLayer>;
+  radarView: RadarView | null;
+  /** Shown below the radar's time. */
+  credits: ReactNode;
   isRadarOn: boolean;
   isFollowing: boolean;
   /** The height that the controls can fill, in points. */
@@ -24,7 +26,8 @@ interface MapControlsProps {
 
 export function MapControls({
   trip: { forecast, progressM, remainingM },
-  radar,
+  radarView,
+  credits,
   isRadarOn,
   isFollowing,
   height,
@@ -38,8 +41,8 @@ export function MapControls({
   return (
     <View style={styles.controls}>
       <View style={styles.labels}>
-        <RadarChip view={radar.view} isLarge />
-        <MapCredits weatherCredit={radar.credit} />
+        <RadarChip view={radarView} isLarge />
+        {credits}
       </View>
       <View style={styles.column}>
         {isStacked && rail}

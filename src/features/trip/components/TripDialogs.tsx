@@ -26,6 +26,7 @@ export function TripDialogs({
   if (pendingRequest) {
     return (
       <ConfirmDialog
+        isLarge
         title={t('trip.replace.title')}
         message={t('trip.replace.message', {
           current: getPlaceName(route.itinerary.destination.label),
@@ -41,6 +42,7 @@ export function TripDialogs({
   if (confirmation === 'endTrip') {
     return (
       <ConfirmDialog
+        isLarge
         title={t('trip.end.title')}
         message={t('trip.end.message')}
         confirmLabel={t('trip.end.action')}
@@ -53,6 +55,7 @@ export function TripDialogs({
   if (confirmation === 'skipStop' && nextStop) {
     return (
       <ConfirmDialog
+        isLarge
         title={t('trip.skip.title', { name: getPlaceName(nextStop.label) })}
         message={t('trip.skip.message')}
         confirmLabel={t('trip.skip.action')}

@@ -55,7 +55,7 @@ export function TripPanel({
   const { arrivalText, remainingTimeText, remainingDistanceText } = texts;
   const { length } = arrivalText + remainingTimeText + remainingDistanceText;
   const isCompact = length * TITLE_CHARACTER_WIDTH > valuesWidth;
-  const buttonStyle = [styles.button, !isLandscape && styles.fill];
+  const buttonStyle = !isLandscape && styles.fill;
   return (
     <View
       style={[
@@ -96,6 +96,7 @@ export function TripPanel({
         />
         {onSkipStop && (
           <Button
+            isLarge
             variant="outlined"
             label={t('trip.skip.action')}
             onPress={onSkipStop}
@@ -103,6 +104,7 @@ export function TripPanel({
           />
         )}
         <Button
+          isLarge
           variant="destructive"
           label={t('trip.end.action')}
           onPress={onEnd}
@@ -128,5 +130,4 @@ const styles = StyleSheet.create({
   divider: { borderLeftColor: colors.border, borderLeftWidth: sizes.hairline },
   centered: { textAlign: 'center' },
   buttons: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  button: { minHeight: sizes.drivingTouchTarget },
 });

@@ -6,8 +6,8 @@ import {
 } from 'react-native';
 import type { MapPadding } from '../../../services/map/MapRenderer';
 
-/** The driver's marker stays this far above the bottom of the uncovered map, clear of the credits. */
-const DRIVER_INSET = 120;
+/** The driver's marker stays this far above the bottom of the uncovered map, clear of the labels there. */
+const DRIVER_INSETS = { portrait: 120, landscape: 72 };
 /** In a short area the marker stays at least this far below its top. */
 const MIN_DRIVER_TOP = 24;
 
@@ -16,12 +16,14 @@ const MIN_DRIVER_TOP = 24;
  * that puts the camera's centre low in it. The area's parent must start at
  * the window's top left corner.
  */
-export function useMapArea() {
+export function useMapArea(isLandscape: boolean) {
   const window = useWindowDimensions();
   const [area, setArea] = useState<LayoutRectangle | null>(null);
+  const { x, y, width, height } = area ?? { ...window, x: 0, y: 0 };
+  const driverInset = DRIVER_INSETS[isLandscape ? 'landscape' : 'portrait'];
+  const roadHeight = Math.max(height - driverInset, MIN_DRIVER_TOP);
+  const driverY = y + roadHeight;
   const padding = useMemo((): MapPadding => {
-    const { x, y, width, height } = area ?? { ...window, x: 0, y: 0 };
-    const driverY = y + Math.max(height - DRIVER_INSET, MIN_DRIVER_TOP);
     const belowCenter = 2 * driverY - window.height;
     return {
       top: Math.max(belowCenter, 0),
@@ -29,10 +31,11 @@ export function useMapArea() {
       bottom: Math.max(-belowCenter, 0),
       left: x,
     };
-  }, [area, window]);
+  }, [x, width, driverY, window]);
   return {
     padding,
-    height: area?.height ?? window.height,
+    height,
+    roadHeight,
     onLayout: (event: LayoutChangeEvent) => setArea(event.nativeEvent.layout),
   };
 }

@@ -78,6 +78,32 @@ describe('Trip', () => {
     expect(getMap().props.camera.center.lat).toBeCloseTo(35.09, 2);
   });
 
+  it('zooms in on a 12 km commute', async () => {
+    await renderTrip({ route: buildRoute([0, 12]) });
+
+    expect(getMap().props.camera.zoom).toBe(10.2);
+  });
+
+  it('does not move the camera while the phone is locked', async () => {
+    const app = await renderTrip();
+    act(() => app.services.lifecycle.setForeground(false));
+    const { camera } = getMap().props;
+
+    await app.driveMinutes(3);
+
+    expect(getMap().props.camera).toBe(camera);
+  });
+
+  it('shows the current distance on return from the background', async () => {
+    const app = await renderTrip();
+    act(() => app.services.lifecycle.setForeground(false));
+    await app.driveMinutes(3);
+
+    await act(async () => app.services.lifecycle.setForeground(true));
+
+    expect(screen.getByText('95 km')).toBeOnTheScreen();
+  });
+
   it('removes the radar layer when the radar is switched off', async () => {
     await renderTrip();
     const hasRadar = () =>

@@ -7,11 +7,12 @@ import type { ScreenProps } from '../../../shared/navigation';
 import { useAppStore, useStores } from '../../../store/StoresProvider';
 import { ArrivalView } from '../components/ArrivalView';
 import { DrivingView } from '../components/DrivingView';
+import { useVisibleTrip } from '../hooks/useVisibleTrip';
 
 export function TripScreen({ navigation }: ScreenProps<'Trip'>) {
   const { t } = useTranslation();
   const { endActiveTrip, dismissArrival } = useStores().trip.getState();
-  const activeTrip = useAppStore('trip', state => state.activeTrip);
+  const activeTrip = useVisibleTrip();
   const arrivedTrip = useAppStore('trip', state => state.arrivedTrip);
   useEffect(() => dismissArrival, [dismissArrival]);
   const openRoutes = () => navigation.popTo('Routes');
