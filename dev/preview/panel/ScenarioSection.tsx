@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { setLandscape } from '../frame';
+import { IS_LIVE, setLandscape } from '../frame';
 import type { Scenario } from '../Scenario';
 import { SCENARIOS_BY_FILE } from '../scenarioList';
 import { Checkbox, PanelSection } from './controls';
@@ -26,6 +26,11 @@ export function ScenarioSection({ scenario }: { scenario: Scenario | null }) {
 
   return (
     <PanelSection title="Preview">
+      {!scenario && !IS_LIVE && (
+        <p className="panel-note">
+          Plan Denver to Salt Lake City to meet a storm, or open a scenario.
+        </p>
+      )}
       <label>
         Scenario
         <select
@@ -34,7 +39,7 @@ export function ScenarioSection({ scenario }: { scenario: Scenario | null }) {
         >
           <option value="">None</option>
           {Object.entries(SCENARIOS_BY_FILE).map(([path, scenarios]) => (
-            <optgroup key={path} label={path.split('/').at(-1)}>
+            <optgroup key={path} label={path.match(/(\w+)\.ts$/)?.[1]}>
               {scenarios.map(({ name }) => (
                 <option key={name}>{name}</option>
               ))}

@@ -6,6 +6,11 @@
   overflow-y: auto;
 }
 
+#panel:empty::before {
+  content: 'Starting the preview. The first start also bundles the dependencies.';
+  color: #aaaacc;
+}
+
 .panel {
   display: grid;
   grid-template-columns: minmax(0, 1fr);
@@ -64,6 +69,14 @@
   background: #16213e;
   color: inherit;
   font: inherit;
+}
+
+.panel section > button:enabled {
+  cursor: pointer;
+}
+
+.panel section > button:disabled {
+  opacity: 0.5;
 }
 
 .panel-notifications {
