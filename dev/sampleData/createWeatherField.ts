@@ -42,7 +42,7 @@ function createRandom(seed: number) {
   };
 }
 
-const interpolate = (from: number, to: number, fraction: number) =>
+const interpolateValue = (from: number, to: number, fraction: number) =>
   from + (to - from) * Math.min(fraction, 1);
 
 function getWeatherCode(
@@ -118,7 +118,7 @@ export function createWeatherField(startTime: EpochMs) {
       3.5 * Math.cos(((solarHour - 14.5) / 12) * Math.PI) +
       2 * sampleNoise(NOISE_SLICES.temperature, 6, point, hour);
     const tempC = round(
-      interpolate(seasonalTempC, -1.5, 1.5 * coldStrength),
+      interpolateValue(seasonalTempC, -1.5, 1.5 * coldStrength),
       1,
     );
 
@@ -130,7 +130,7 @@ export function createWeatherField(startTime: EpochMs) {
       16 +
       7 * windNoise +
       70 * Math.max(0, windNoise - 0.55) * getRandomWeight(point, hour);
-    const gustKmh = interpolate(randomGustKmh, 80, windStrength);
+    const gustKmh = interpolateValue(randomGustKmh, 80, windStrength);
     const randomDirDeg =
       265 + 70 * sampleNoise(NOISE_SLICES.direction, 12, point, hour);
 
@@ -141,7 +141,9 @@ export function createWeatherField(startTime: EpochMs) {
         Math.round(clamp(100 * Math.sqrt(exactPrecipMmH), 0, 95) / 5) * 5,
       windKmh: round(0.65 * gustKmh, 1),
       gustKmh: round(gustKmh, 1),
-      windDirDeg: Math.round(interpolate(randomDirDeg, 222, 2 * windStrength)),
+      windDirDeg: Math.round(
+        interpolateValue(randomDirDeg, 222, 2 * windStrength),
+      ),
       weatherCode: getWeatherCode(
         precipMmH,
         tempC,

@@ -12,7 +12,7 @@ export function createRectangle(west, south, east, north) {
 }
 
 export const WYOMING_POLYGON = createRectangle(-106, 41, -105, 42);
-export const ONTARIO_POLYGON = createRectangle(-80, 43.5, -79, 44);
+const ONTARIO_POLYGON = createRectangle(-80, 43.5, -79, 44);
 
 export function createNwsFeature(properties = {}, geometry = WYOMING_POLYGON) {
   return {

@@ -16,7 +16,7 @@ import { getEta } from './routeWeather';
 import { MAX_FORECAST_AGE_MS } from './series';
 
 /** A forecast in use is fetched again at this age, so that it never expires on screen. */
-export const REFRESH_AGE_MS = MAX_FORECAST_AGE_MS - 5 * MINUTE_MS;
+const REFRESH_AGE_MS = MAX_FORECAST_AGE_MS - 5 * MINUTE_MS;
 
 /** The hours that must be loaded for a coordinate. */
 export interface ForecastNeed {

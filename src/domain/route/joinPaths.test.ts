@@ -13,13 +13,18 @@ function buildPath(longitudes, fields = {}) {
   };
 }
 
-test('shares the boundary vertex and offsets the leg ends', () => {
+test('shares the boundary vertex', () => {
+  const path = joinPaths([buildPath([0, 1, 2]), buildPath([2, 3, 4])]);
+
+  expect(path.geometry.map(vertex => vertex.lon)).toEqual([0, 1, 2, 3, 4]);
+});
+
+test('offsets the leg ends of a later path', () => {
   const path = joinPaths([
     buildPath([0, 1, 2]),
     buildPath([2, 3, 4], { legEndIndexes: [1, 2] }),
   ]);
 
-  expect(path.geometry.map(vertex => vertex.lon)).toEqual([0, 1, 2, 3, 4]);
   expect(path.legEndIndexes).toEqual([2, 3, 4]);
 });
 

@@ -31,13 +31,19 @@ describe('summarizeNight', () => {
 });
 
 describe('sliceAlerts', () => {
-  it('measures ranges from the start of the day and drops those of other days', () => {
+  it('measures ranges from the start of the day', () => {
     const crossings = [
-      { alert: 'earlier', ranges: [{ startM: 0, endM: 50 }] },
       { alert: 'overnight', ranges: [{ startM: 80, endM: 130 }] },
     ];
     expect(
       sliceAlerts({ crossings }, { startM: 100, endM: 200 }).crossings,
     ).toEqual([{ alert: 'overnight', ranges: [{ startM: 0, endM: 30 }] }]);
+  });
+
+  it('drops an alert of another day', () => {
+    const crossings = [{ alert: 'earlier', ranges: [{ startM: 0, endM: 50 }] }];
+    expect(
+      sliceAlerts({ crossings }, { startM: 100, endM: 200 }).crossings,
+    ).toEqual([]);
   });
 });

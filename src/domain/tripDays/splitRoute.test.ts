@@ -33,11 +33,14 @@ describe('splitRoute', () => {
     expect(first.route.itinerary.destination.label).toBe('Km 390');
   });
 
-  it('ends a day at a stop of 12 hours, and rests that long', () => {
+  it('ends a day at a stop of 12 hours', () => {
     const route = buildRoute([0, 100, 300], { dwellS: 12 * HOUR_S });
-    const sections = splitRoute(route, 8);
-    expect(listEndKms(sections)).toEqual([100, 300]);
-    expect(sections[0].minRestS).toBe(12 * HOUR_S);
+    expect(listEndKms(splitRoute(route, 8))).toEqual([100, 300]);
+  });
+
+  it('rests for the whole dwell of a stop that ends the day', () => {
+    const route = buildRoute([0, 100, 300], { dwellS: 12 * HOUR_S });
+    expect(splitRoute(route, 8)[0].minRestS).toBe(12 * HOUR_S);
   });
 
   it('reuses the coordinates of the whole route inside a day', () => {

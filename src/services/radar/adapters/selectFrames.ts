@@ -6,7 +6,7 @@ import type { RadarQuery } from '../RadarSource';
 /** How far a device's clock may lag. A later observation would hide a stale source. */
 export const MAX_CLOCK_SKEW_MS = 10 * MINUTE_MS;
 
-export const NOWCAST_HORIZON_MS = 75 * MINUTE_MS;
+const NOWCAST_HORIZON_MS = 75 * MINUTE_MS;
 
 /**
  * Returns the observations of the last `historyMs`, then the nowcast frames
