@@ -6,7 +6,7 @@ import { createPreviewServices } from './createPreviewServices';
 import { getPanelElement, setLandscape, showError } from './frame';
 import { ControlPanel } from './panel/ControlPanel';
 import { runSteps, waitUntil, waitUntilSettled } from './runSteps';
-import type { PreviewContext } from './Scenario';
+import type { PreviewContext, Scenario } from './Scenario';
 import { getRequestedScenario } from './scenarioList';
 
 declare global {
@@ -27,6 +27,14 @@ function mountComponent(
   AppRegistry.runApplication(name, { rootTag });
 }
 
+function mountPanel(context: PreviewContext, scenario: Scenario | null) {
+  const panelElement = getPanelElement();
+  if (panelElement) {
+    const Panel = () => <ControlPanel context={context} scenario={scenario} />;
+    mountComponent('panel', Panel, panelElement);
+  }
+}
+
 async function launchApp() {
   const scenario = getRequestedScenario();
   const { fakes, services } = await createPreviewServices(scenario);
@@ -45,17 +53,18 @@ async function launchApp() {
   document.body.append(appElement);
   mountComponent('app', App, appElement);
 
-  const panelElement = getPanelElement();
-  if (panelElement) {
-    const Panel = () => <ControlPanel context={context} scenario={scenario} />;
-    mountComponent('panel', Panel, panelElement);
+  try {
+    await whenReady;
+    await waitUntil(() => navigation.isReady(), 'the navigator to mount');
+    await scenario?.setUpApp?.(context);
+    await runSteps(scenario?.steps ?? [], context);
+    if (scenario) {
+      await waitUntilSettled();
+    }
+  } finally {
+    // Last, because the panel advances the clock during a drive.
+    mountPanel(context, scenario);
   }
-
-  await whenReady;
-  await waitUntil(() => navigation.isReady(), 'the navigator to mount');
-  await scenario?.setUpApp?.(context);
-  await runSteps(scenario?.steps ?? [], context);
-  await waitUntilSettled();
 }
 
 /** Sets `data-preview` on the root element to `ready`, or to the error's message. */

@@ -23,7 +23,10 @@ export function DriveSection({ context, isClockRunning }: DriveSectionProps) {
     pushChannel.store,
     state => state.shownNotifications,
   );
-  const [speedFactor, setSpeedFactor] = useState(DEFAULT_SPEED_FACTOR);
+  // A scenario that is already driving stays near the state that it names.
+  const [speedFactor, setSpeedFactor] = useState(
+    isDriving ? 1 : DEFAULT_SPEED_FACTOR,
+  );
 
   useEffect(() => {
     if (!isDriving) {

@@ -7,7 +7,7 @@
 }
 
 #panel:empty::before {
-  content: 'Starting the preview. The first start also bundles the dependencies.';
+  content: 'Starting the preview…';
   color: #aaaacc;
 }
 

@@ -143,7 +143,7 @@
 
 /* A second column where the page has room for the whole car display. */
 @media (min-width: 1360px) {
-  #panel:has(.surfaces) {
+  #panel {
     width: 902px;
   }
 
