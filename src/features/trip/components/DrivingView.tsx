@@ -38,7 +38,7 @@ export function DrivingView({ trip, onBack, onEnd }: DrivingViewProps) {
   const insets = useSafeAreaInsets();
   const { width, height, fontScale } = useWindowDimensions();
   const isLandscape = width > height;
-  // The width of the hazard card and of the three values, at a font scale of 1.
+  // The width of the hazard card, at a font scale of 1.
   const columnWidth =
     (isLandscape ? width / 2 : width - spacing.xxl) / fontScale;
   const [confirmation, setConfirmation] = useState<TripConfirmation | null>(
@@ -84,7 +84,8 @@ export function DrivingView({ trip, onBack, onEnd }: DrivingViewProps) {
         <View style={isLandscape ? styles.sideColumn : styles.topColumn}>
           <ScrollView
             bounces={false}
-            style={styles.scroll}
+            persistentScrollbar
+            style={!isLandscape && styles.scroll}
             contentContainerStyle={styles.stack}
           >
             <AlertBanners forecast={forecast} subject="trip" isLarge />
@@ -94,8 +95,8 @@ export function DrivingView({ trip, onBack, onEnd }: DrivingViewProps) {
               isCompact={columnWidth < MIN_REGULAR_WIDTH}
             />
             <StatusBanner trip={trip} />
+            {isLandscape && <View style={styles.credits}>{credits}</View>}
           </ScrollView>
-          {isLandscape && credits}
         </View>
         <View style={styles.mapArea} onLayout={mapArea.onLayout}>
           <MapControls
@@ -113,7 +114,6 @@ export function DrivingView({ trip, onBack, onEnd }: DrivingViewProps) {
       <TripPanel
         texts={texts}
         isLandscape={isLandscape}
-        valuesWidth={columnWidth}
         onBack={onBack}
         onEnd={() => setConfirmation('endTrip')}
         onSkipStop={
@@ -140,13 +140,10 @@ const styles = StyleSheet.create({
   },
   landscape: { flexDirection: 'row' },
   topColumn: { flexShrink: 1 },
-  sideColumn: {
-    width: '52%',
-    justifyContent: 'space-between',
-    pointerEvents: 'box-none',
-  },
+  sideColumn: { width: '52%' },
   scroll: { flexGrow: 0 },
-  stack: { gap: spacing.sm },
+  stack: { flexGrow: 1, gap: spacing.sm },
+  credits: { flexGrow: 1, justifyContent: 'flex-end' },
   mapArea: {
     flex: 1,
     minHeight: 2 * sizes.drivingTouchTarget + spacing.sm,

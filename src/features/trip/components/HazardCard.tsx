@@ -36,6 +36,9 @@ function getIcon(trip: ActiveTrip, { icon }: TripTexts): IconName {
   return trip.isOffRoute ? 'directions-fork' : 'cloud-question-outline';
 }
 
+/** A line then never breaks between a number and its unit. */
+const bindUnit = (text: string) => text.replace(/(\d) /g, '$1\u00a0');
+
 interface HazardCardProps {
   trip: ActiveTrip;
   texts: TripTexts;
@@ -67,7 +70,7 @@ export function HazardCard({ trip, texts, isCompact }: HazardCardProps) {
             variant="title"
             style={isCompact && tripTypography.compactHeadline}
           >
-            {headline}
+            {bindUnit(headline)}
           </AppText>
           <AppText color={colors.textSecondary}>
             {levelText !== null && (

@@ -1,5 +1,7 @@
+import { sumBy } from 'es-toolkit';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../../shared/components/AppText';
 import { Button } from '../../../shared/components/Button';
@@ -7,23 +9,47 @@ import { RoundButton } from '../../../shared/components/RoundButton';
 import type { TripTexts } from '../../../shared/format/tripTexts';
 import { colors, sizes, spacing, surfaces } from '../../../shared/theme';
 
-interface CellProps {
-  value: string;
-  label: string;
-  isCompact: boolean;
-  hasDivider?: boolean;
-}
+/** The largest first, each with the mean width of a character in points. */
+const VALUE_SIZES = [
+  { variant: 'title', characterWidth: 14.5 },
+  { variant: 'heading', characterWidth: 11 },
+] as const;
 
-function Cell({ value, label, isCompact, hasDivider }: CellProps) {
+/** The three values, in the largest type that keeps each on one line. */
+function TripValues({ texts }: { texts: TripTexts }) {
+  const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
+  const [width, setWidth] = useState(Infinity);
+  const cells = [
+    { value: texts.arrivalText, label: t('trip.cells.arrive') },
+    { value: texts.remainingTimeText, label: t('trip.cells.left') },
+    { value: texts.remainingDistanceText, label: t('trip.cells.toGo') },
+  ];
+  const characterCount = sumBy(cells, ({ value }) => value.length);
+  const size = VALUE_SIZES.find(
+    ({ characterWidth }) =>
+      characterCount * characterWidth * fontScale <= width,
+  );
   return (
-    <View accessible style={[styles.cell, hasDivider && styles.divider]}>
-      <AppText
-        variant={isCompact ? 'heading' : 'title'}
-        style={styles.centered}
-      >
-        {value}
-      </AppText>
-      <AppText color={colors.textSecondary}>{label}</AppText>
+    <View
+      style={styles.cells}
+      onLayout={event => setWidth(event.nativeEvent.layout.width)}
+    >
+      {cells.map(({ value, label }, index) => (
+        <View
+          key={label}
+          accessible
+          style={[styles.cell, index > 0 && styles.divider]}
+        >
+          <AppText
+            variant={size?.variant ?? 'bodyStrong'}
+            style={styles.centered}
+          >
+            {value}
+          </AppText>
+          <AppText color={colors.textSecondary}>{label}</AppText>
+        </View>
+      ))}
     </View>
   );
 }
@@ -31,30 +57,21 @@ function Cell({ value, label, isCompact, hasDivider }: CellProps) {
 interface TripPanelProps {
   texts: TripTexts;
   isLandscape: boolean;
-  /** The width available to the three values, in points at a font scale of 1. */
-  valuesWidth: number;
   onBack(): void;
   onEnd(): void;
   /** Absent when no stop remains. */
   onSkipStop?(): void;
 }
 
-/** The mean width of a character at the title size, in points. */
-const TITLE_CHARACTER_WIDTH = 14.5;
-
 export function TripPanel({
   texts,
   isLandscape,
-  valuesWidth,
   onBack,
   onEnd,
   onSkipStop,
 }: TripPanelProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const { arrivalText, remainingTimeText, remainingDistanceText } = texts;
-  const { length } = arrivalText + remainingTimeText + remainingDistanceText;
-  const isCompact = length * TITLE_CHARACTER_WIDTH > valuesWidth;
   const buttonStyle = !isLandscape && styles.fill;
   return (
     <View
@@ -68,24 +85,8 @@ export function TripPanel({
         },
       ]}
     >
-      <View style={[styles.cells, isLandscape && styles.fill]}>
-        <Cell
-          value={arrivalText}
-          label={t('trip.cells.arrive')}
-          isCompact={isCompact}
-        />
-        <Cell
-          value={remainingTimeText}
-          label={t('trip.cells.left')}
-          isCompact={isCompact}
-          hasDivider
-        />
-        <Cell
-          value={remainingDistanceText}
-          label={t('trip.cells.toGo')}
-          isCompact={isCompact}
-          hasDivider
-        />
+      <View style={isLandscape && styles.fill}>
+        <TripValues texts={texts} />
       </View>
       <View style={styles.buttons}>
         <RoundButton

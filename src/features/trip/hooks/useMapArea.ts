@@ -7,7 +7,7 @@ import {
 import type { MapPadding } from '../../../services/map/MapRenderer';
 
 /** The driver's marker stays this far above the bottom of the uncovered map, clear of the labels there. */
-const DRIVER_INSETS = { portrait: 120, landscape: 72 };
+const DRIVER_INSETS = { portrait: 120, landscape: 80 };
 /** In a short area the marker stays at least this far below its top. */
 const MIN_DRIVER_TOP = 24;
 
