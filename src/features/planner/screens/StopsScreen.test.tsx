@@ -55,7 +55,7 @@ test('each place keeps its own arrival time after an overnight stop', async () =
 
   expect(
     screen.getAllByText(/^Arrive/).map(text => text.props.children),
-  ).toEqual(['Arrive 09:00 · leave 21:00', 'Arrive 22:00', 'Arrive 23:10']);
+  ).toEqual(['Arrive 09:00\nLeave 21:00', 'Arrive 22:00', 'Arrive 23:10']);
 });
 
 test('on a long route one press sets a 10-hour rest', async () => {
@@ -63,7 +63,7 @@ test('on a long route one press sets a 10-hour rest', async () => {
 
   await pressControl('Rest 10 h at Km 400');
 
-  expect(screen.getByText('Arrive 12:00 · leave 22:00')).toBeOnTheScreen();
+  expect(screen.getByText('Arrive 12:00\nLeave 22:00')).toBeOnTheScreen();
 });
 
 test('a short route offers no rest', async () => {

@@ -10,15 +10,15 @@ import type { RouteWeather } from '../../../../domain/forecast/routeWeather';
 import type { LatLng } from '../../../../domain/geo/types';
 import { getLocalTime, getTimeZone } from '../../../../domain/time/timeZone';
 import type { EpochMs } from '../../../../domain/time/units';
-import { AppText } from '../../../../shared/components/AppText';
 import { Chip } from '../../../../shared/components/Chip';
 import { useDepartureLevels } from '../../../../shared/hooks/useDepartureLevels';
 import { useFormatter } from '../../../../shared/hooks/useFormatter';
 import { useNow } from '../../../../shared/hooks/useNow';
-import { colors, sizes, spacing } from '../../../../shared/theme';
+import { sizes, spacing } from '../../../../shared/theme';
 import { selectShownDeparture } from '../../../../store/planner/selectors';
 import { useAppStore, useStores } from '../../../../store/StoresProvider';
 import { DayJumpButton } from './DayJumpButton';
+import { DepartureText } from './DepartureText';
 import { Ruler } from './Ruler';
 import { useDialGesture } from './useDialGesture';
 
@@ -90,12 +90,7 @@ export const DepartureDial = memo(({ origin, weather }: DepartureDialProps) => {
   return (
     <View>
       <View style={styles.row}>
-        <AppText color={colors.textSecondary} style={styles.readout}>
-          {t('planner.dial.leave')}{' '}
-          <AppText variant="heading" color={colors.accent}>
-            {timeText}
-          </AppText>
-        </AppText>
+        <DepartureText timeText={timeText} />
         <Chip
           text={t('planner.dial.now')}
           onPress={() => {
@@ -149,6 +144,5 @@ export const DepartureDial = memo(({ origin, weather }: DepartureDialProps) => {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  readout: { flex: 1 },
   dial: { flex: 1, alignSelf: 'stretch', minHeight: sizes.touchTarget },
 });

@@ -2,11 +2,8 @@ import { memo, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, type TextInput, View } from 'react-native';
 import type { Place } from '../../../../domain/route/types';
-import { AppText } from '../../../../shared/components/AppText';
 import { BackButton } from '../../../../shared/components/BackButton';
 import { Icon } from '../../../../shared/components/Icon';
-import { Touchable } from '../../../../shared/components/Touchable';
-import { formatEndpoints } from '../../../../shared/format/createFormatter';
 import {
   colors,
   iconSizes,
@@ -19,6 +16,7 @@ import { useIsCompact } from '../../hooks/useIsCompact';
 import { IconButton } from '../IconButton';
 import { TextField } from '../TextField';
 import { AddStopButton } from './AddStopButton';
+import { EndpointSummary } from './EndpointSummary';
 import { PlaceSearch } from './PlaceSearch';
 
 export type Endpoint = 'origin' | 'destination';
@@ -108,18 +106,13 @@ export const EndpointSearch = memo((props: EndpointSearchProps) => {
   function renderCardContent() {
     // One row leaves a short phone more of its map.
     if (isCompact && origin && destination && !isEditing) {
-      const endpointsText = formatEndpoints({ origin, destination });
       return (
         <View style={styles.row}>
-          <Touchable
-            label={t('search.changeEndpoints', { endpoints: endpointsText })}
+          <EndpointSummary
+            origin={origin}
+            destination={destination}
             onPress={() => onQueryChange({ endpoint: 'destination', text: '' })}
-            style={styles.endpoints}
-          >
-            <AppText variant="captionStrong" numberOfLines={2}>
-              {endpointsText}
-            </AppText>
-          </Touchable>
+          />
           {swapButton}
           <AddStopButton />
         </View>
@@ -167,11 +160,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingLeft: spacing.md,
     paddingRight: spacing.xxs,
-  },
-  endpoints: {
-    flex: 1,
-    justifyContent: 'center',
-    minHeight: sizes.touchTarget,
   },
   input: { marginLeft: spacing.sm },
   divider: {

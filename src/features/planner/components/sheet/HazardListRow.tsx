@@ -75,6 +75,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   texts: { flex: 1 },
-  status: { alignItems: 'flex-end', gap: spacing.xxs, maxWidth: '32%' },
+  status: { alignItems: 'flex-end', gap: spacing.xxs, maxWidth: '36%' },
   eta: { textAlign: 'right' },
 });

@@ -5,10 +5,13 @@ import type { RouteWeather } from '../../../../domain/forecast/routeWeather';
 import type { SampledRoute } from '../../../../domain/route/types';
 import { HazardStrip } from '../../../../shared/components/HazardStrip';
 import { SHEET_HANDLE_HEIGHT } from '../../../../shared/components/Sheet';
+import { useFormatter } from '../../../../shared/hooks/useFormatter';
+import { useNow } from '../../../../shared/hooks/useNow';
 import { spacing } from '../../../../shared/theme';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import type { SheetState } from '../../hooks/useSheetState';
 import { DepartureDial } from '../dial/DepartureDial';
+import { DepartureText } from '../dial/DepartureText';
 import { ForecastNotices } from './ForecastNotices';
 import { ProActions } from './ProActions';
 import { RouteActions } from './RouteActions';
@@ -28,6 +31,8 @@ export function SheetHeader({
   forecast,
   sheet,
 }: SheetHeaderProps) {
+  const format = useFormatter();
+  const now = useNow();
   const isCompact = useIsCompact();
   const bottomSpace = Math.max(useSafeAreaInsets().bottom, spacing.sm);
   const { position, setPosition, setHeight } = sheet;
@@ -64,7 +69,15 @@ export function SheetHeader({
             ignoresVehicleLimits={route.path.ignoresVehicleLimits}
           />
         </View>
-        {!isExpanded && (
+        {isExpanded ? (
+          <DepartureText
+            timeText={format.formatDayAndTime(
+              forecast.departure,
+              route.itinerary.origin,
+              now,
+            )}
+          />
+        ) : (
           <>
             <DepartureDial origin={route.itinerary.origin} weather={weather} />
             {!isCompact && <ProActions />}

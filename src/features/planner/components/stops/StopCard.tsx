@@ -62,13 +62,15 @@ export function StopCard({ stop, index, detail, offersRest }: StopCardProps) {
         />
       </View>
       <View style={styles.controls}>
-        <Stepper
-          name={t('stops.dwell', { name })}
-          values={DWELL_OPTIONS_S}
-          value={stop.dwellS}
-          valueText={isCompact ? duration : t('planner.dwell', { duration })}
-          onChange={dwellS => setStopDwell(index, dwellS)}
-        />
+        <View style={styles.stepper}>
+          <Stepper
+            name={t('stops.dwell', { name })}
+            values={DWELL_OPTIONS_S}
+            value={stop.dwellS}
+            valueText={isCompact ? duration : t('planner.dwell', { duration })}
+            onChange={dwellS => setStopDwell(index, dwellS)}
+          />
+        </View>
         <View style={styles.row}>
           <IconButton
             label={t('stops.moveEarlier', { name })}
@@ -108,6 +110,8 @@ const styles = StyleSheet.create({
     height: sizes.touchTarget,
   },
   texts: { flex: 1, paddingLeft: spacing.xs },
+  // A constant width keeps the buttons under the finger while the value changes.
+  stepper: { flexGrow: 1 },
   controls: {
     flexDirection: 'row',
     flexWrap: 'wrap',
