@@ -26,12 +26,12 @@ async function renderLevels(isPro) {
 }
 
 describe('useDepartureLevels', () => {
-  it('returns null without Pro', async () => {
+  test('returns null without Pro', async () => {
     const { result } = await renderLevels(false);
     expect(result.current).toBe(null);
   });
 
-  it('rates each hour, and reports hours without data as unknown', async () => {
+  test('rates each hour, and reports hours without data as unknown', async () => {
     const { result } = await renderLevels(true);
     expect(result.current.slice(167, 170)).toEqual([
       { departure: NOW - HOUR_MS, level: 'unknown' },
@@ -40,7 +40,7 @@ describe('useDepartureLevels', () => {
     ]);
   });
 
-  it('keeps its result while a minute passes and the values stay equal', async () => {
+  test('keeps its result while a minute passes and the values stay equal', async () => {
     const { result, rerender, services } = await renderLevels(true);
     const levels = result.current;
     act(() => services.clock.advanceTime(MINUTE_MS));
@@ -48,7 +48,7 @@ describe('useDepartureLevels', () => {
     expect(result.current).toBe(levels);
   });
 
-  it('follows a new forecast', async () => {
+  test('follows a new forecast', async () => {
     const { result, rerender } = await renderLevels(true);
     rerender(buildWeather(ROUTE, () => ({ precipMmH: 20 })));
     expect(result.current[168].level).toBe('danger');

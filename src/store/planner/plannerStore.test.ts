@@ -4,7 +4,7 @@ import { startApp } from '../../../test/renderApp';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../domain/time/units';
 import { selectHasUnsavedChanges, selectPlannedRoute } from './selectors';
 
-const settleRequests = () => jest.advanceTimersByTimeAsync(0);
+const flushRequests = () => jest.advanceTimersByTimeAsync(0);
 
 async function startPlan(destinationKm = 500, stopKms = []) {
   const { stores, services } = await startApp();
@@ -14,10 +14,10 @@ async function startPlan(destinationKm = 500, stopKms = []) {
 
   async function addStop(km) {
     getPlan().addStop(buildPlace(km));
-    await settleRequests();
+    await flushRequests();
   }
 
-  await settleRequests();
+  await flushRequests();
   for (const km of stopKms) {
     await addStop(km);
   }
@@ -37,14 +37,14 @@ describe('routing', () => {
     const { getPlan, services } = await startPlan();
     services.network.setOnline(false);
     getPlan().setDestination(buildPlace(100));
-    await settleRequests();
+    await flushRequests();
     expect(getPlan().routing).toEqual({
       status: 'failed',
       errorKind: 'network',
     });
 
     services.network.setOnline(true);
-    await settleRequests();
+    await flushRequests();
 
     expect(getPlan().routing.status).toBe('ready');
   });
@@ -77,7 +77,7 @@ describe('stops', () => {
     expect(listStopLabels()).toEqual(['Km 400', 'Km 100']);
   });
 
-  test('road distances outrank great-circle distances', async () => {
+  test('road distances take precedence over great-circle distances', async () => {
     const { services, addStop, listStopLabels } = await startPlan(500, [200]);
     services.router.setRoadNetwork({
       getDistanceM: (from, to) =>

@@ -23,31 +23,33 @@ export function LeaveGuard({
 }: LeaveGuardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [heldAction, setHeldAction] = useState<NavigationAction | null>(null);
+  const [pendingAction, setPendingAction] = useState<NavigationAction | null>(
+    null,
+  );
   const hasChanges = changedRouteName !== undefined;
 
   usePreventRemove(onCloseLayer !== null || hasChanges, ({ data }) => {
     if (onCloseLayer && BACK_ACTION_TYPES.includes(data.action.type)) {
       onCloseLayer();
     } else if (hasChanges) {
-      setHeldAction(data.action);
+      setPendingAction(data.action);
     } else {
       navigation.dispatch(data.action);
     }
   });
 
   return (
-    heldAction && (
+    pendingAction && (
       <ConfirmDialog
         title={t('planner.discard.title')}
         message={t('planner.discard.message', { name: changedRouteName })}
         confirmLabel={t('planner.discard.confirm')}
         cancelLabel={t('planner.discard.cancel')}
         onConfirm={() => {
-          setHeldAction(null);
-          navigation.dispatch(heldAction);
+          setPendingAction(null);
+          navigation.dispatch(pendingAction);
         }}
-        onCancel={() => setHeldAction(null)}
+        onCancel={() => setPendingAction(null)}
       />
     )
   );

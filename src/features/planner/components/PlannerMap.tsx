@@ -19,7 +19,7 @@ import { useAppStore } from '../../../store/StoresProvider';
 import { usePlannerCamera } from '../hooks/usePlannerCamera';
 import type { MapSelection } from '../hooks/useSelection';
 
-/** Room around the route for pills above it, and for names, credits and buttons below it. */
+/** Space around the route for pills above it, and for names, credits and buttons below it. */
 const ROUTE_MARGIN = { top: 46, side: 44, bottom: 76 };
 /** The vertical margins shrink to this share of the map between the panels. */
 const MAX_MARGIN_RATIO = 0.6;
@@ -90,7 +90,7 @@ export const PlannerMap = memo(
       () => getCameraPadding(height, topInset + chipHeight, bottomInset),
       [height, topInset, chipHeight, bottomInset],
     );
-    const { camera, holdCamera, recenter } = usePlannerCamera({
+    const { camera, suspendFitting, recenterCamera } = usePlannerCamera({
       route,
       endpoints,
       focus: selection,
@@ -109,7 +109,7 @@ export const PlannerMap = memo(
           selectedBubbleIndex={selection?.bubbleIndex}
           onBubblePress={onBubblePress}
           onMapPress={onMapPress}
-          onUserMove={holdCamera}
+          onUserMove={suspendFitting}
           onViewportChange={viewport => setCenter(viewport.center)}
         />
         <View style={[styles.overlay, { top: topInset, bottom: bottomInset }]}>
@@ -131,7 +131,7 @@ export const PlannerMap = memo(
               <RoundButton
                 label={t('planner.recenter')}
                 icon="crosshairs-gps"
-                onPress={recenter}
+                onPress={recenterCamera}
               />
             </View>
           </View>

@@ -51,7 +51,7 @@ function fitPlaces(places: LatLng[], fallback: LatLng | null): CameraFactory {
       : createRegionCamera(places[0] ?? fallback, padding);
 }
 
-/** Fits the plan between the panels. After a map gesture it waits for a new subject or `recenter`. */
+/** Fits the plan between the panels. After a map gesture it waits for a new subject or `recenterCamera`. */
 export function usePlannerCamera({
   route,
   endpoints,
@@ -76,16 +76,17 @@ export function usePlannerCamera({
     () => createCamera(padding),
     [createCamera, padding],
   );
-  const [held, setHeld] = useState<{
+  const [override, setOverride] = useState<{
     createCamera: CameraFactory;
     camera: MapCamera;
   } | null>(null);
   const camera =
-    held?.createCamera === createCamera ? held.camera : fittedCamera;
+    override?.createCamera === createCamera ? override.camera : fittedCamera;
 
   return {
     camera,
-    holdCamera: () => setHeld({ createCamera, camera }),
-    recenter: () => setHeld({ createCamera, camera: createCamera(padding) }),
+    suspendFitting: () => setOverride({ createCamera, camera }),
+    recenterCamera: () =>
+      setOverride({ createCamera, camera: createCamera(padding) }),
   };
 }

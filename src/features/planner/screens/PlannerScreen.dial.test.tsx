@@ -10,7 +10,7 @@ const getDial = () => screen.getByLabelText('Departure time');
 /** Longer than a fling and the commit delay together. */
 const settleDial = () => act(() => jest.advanceTimersByTimeAsync(2000));
 
-async function turnDial(hourCount, options = undefined) {
+async function dragAndSettleDial(hourCount, options = undefined) {
   await dragDial(hourCount, options);
   await settleDial();
 }
@@ -18,15 +18,15 @@ async function turnDial(hourCount, options = undefined) {
 test('a drag snaps to 15 minutes', async () => {
   await openPlanner();
 
-  await turnDial(1.3);
+  await dragAndSettleDial(1.3);
 
   expect(screen.getByText('Today 09:15')).toBeOnTheScreen();
 });
 
-test('a fling carries on after the release', async () => {
+test('a fling continues after the release', async () => {
   await openPlanner();
 
-  await turnDial(1, { velocityX: -720 });
+  await dragAndSettleDial(1, { velocityX: -720 });
 
   expect(screen.getByText('Today 14:00')).toBeOnTheScreen();
 });
@@ -34,7 +34,7 @@ test('a fling carries on after the release', async () => {
 test('a drag stops at 7 days', async () => {
   const { getPlan } = await openPlanner();
 
-  await turnDial(200);
+  await dragAndSettleDial(200);
 
   expect(getPlan().departure).toBe(NOW + 7 * DAY_MS);
 });
@@ -42,7 +42,7 @@ test('a drag stops at 7 days', async () => {
 test('moving the dial forward makes no request', async () => {
   const { services } = await openPlanner();
 
-  await turnDial(168);
+  await dragAndSettleDial(168);
 
   expect(screen.getByText('No hazards')).toBeOnTheScreen();
   expect(services.forecastSource.requests).toHaveLength(1);
@@ -53,7 +53,7 @@ test('moving the dial forward makes no request', async () => {
 test('moving the dial back loads the past week', async () => {
   const { services } = await openPlanner();
 
-  await turnDial(-24);
+  await dragAndSettleDial(-24);
 
   expect(services.forecastSource.requests[1][0].range.start).toBe(
     NOW - 7 * DAY_MS,
@@ -63,7 +63,7 @@ test('moving the dial back loads the past week', async () => {
 test('a fling plays one haptic tick for each hour that it passes', async () => {
   const { services } = await openPlanner();
 
-  await turnDial(0.25, { velocityX: -432 });
+  await dragAndSettleDial(0.25, { velocityX: -432 });
 
   expect(services.haptics.playedPatterns).toEqual(['tick', 'tick', 'tick']);
 });
@@ -75,7 +75,7 @@ test('a fling updates the plan once for each hour that it passes', async () => {
     dialHours.push(dialDeparture && (dialDeparture - NOW) / HOUR_MS),
   );
 
-  await turnDial(0.25, { velocityX: -432 });
+  await dragAndSettleDial(0.25, { velocityX: -432 });
 
   // The last two updates are the release and its commit.
   expect(dialHours).toEqual([1, 2, 3, 3.25, null]);
@@ -101,7 +101,7 @@ test('the timeline follows a dial that is replaced by the expanded list before i
 test('with haptics off the dial plays no tick', async () => {
   const { services } = await openPlanner({ settings: { haptics: false } });
 
-  await turnDial(0.25, { velocityX: -432 });
+  await dragAndSettleDial(0.25, { velocityX: -432 });
 
   expect(services.haptics.playedPatterns).toEqual([]);
 });
@@ -126,7 +126,7 @@ test('"One day later" keeps the time of day', async () => {
 
 test('"Now" returns to the current time', async () => {
   const { getPlan } = await openPlanner();
-  await turnDial(5);
+  await dragAndSettleDial(5);
 
   await pressControl('Now');
 

@@ -12,7 +12,7 @@ async function typeOrigin(text, pauseMs = 400) {
   await act(() => jest.advanceTimersByTimeAsync(pauseMs));
 }
 
-test('only the text that stands for 400 ms is searched, without its surrounding spaces', async () => {
+test('only text that is unchanged for 400 ms is searched, without its surrounding spaces', async () => {
   const { services } = await openEmptyPlanner();
 
   await typeOrigin('Den', 399);

@@ -5,7 +5,7 @@ import { spacing } from '../../../shared/theme';
 import { useAppStore } from '../../../store/StoresProvider';
 import { TripCard } from './TripCard';
 
-/** What the driver should know before reading the cards. */
+/** The active trip, the offline state and the count of unreadable records, above the cards. */
 export function RoutesBanners() {
   const { t } = useTranslation();
   const isOnline = useAppStore('device', state => state.isOnline);

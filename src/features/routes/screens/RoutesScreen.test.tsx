@@ -11,11 +11,11 @@ import {
 import { saveRoute } from '../../../../test/saveRoute';
 import { DAY_MS, HOUR_MS } from '../../../domain/time/units';
 
-/** Saves a route in fair weather, lets `prepare` change the world, and then shows Routes. */
-async function renderWithRoute(prepare = _services => {}, draft = {}) {
+/** Saves a route in fair weather, calls `changeServices`, and then shows Routes. */
+async function renderWithRoute(changeServices = _services => {}, draft = {}) {
   const app = await startApp();
   await saveRoute(app.stores, draft);
-  prepare(app.services);
+  changeServices(app.services);
   render(<app.App />);
   await screen.findByText('Work run');
   await flushPromises();

@@ -59,7 +59,7 @@ export const DepartureDial = memo(({ origin, weather }: DepartureDialProps) => {
     [timeZone, moveDial, settings, services],
   );
 
-  const { gesture, needleTime, turnedTime, stopTurning } = useDialGesture({
+  const { gesture, needleTime, movingTime, stopMovement } = useDialGesture({
     departure,
     limits,
     onStep: handleStep,
@@ -77,13 +77,13 @@ export const DepartureDial = memo(({ origin, weather }: DepartureDialProps) => {
     [planner, setDeparture],
   );
 
-  const shownTime = turnedTime ?? departure;
+  const shownTime = movingTime ?? departure;
   const timeText = format.formatDayAndTime(shownTime, origin, now);
   const countSteps = (time: EpochMs) =>
     Math.round((snapDeparture(time, now) - limits.start) / DIAL_STEP_MS);
 
   function shiftDeparture(amount: number, unit: 'days' | 'ms') {
-    stopTurning();
+    stopMovement();
     releaseDial(getLocalTime(shownTime, timeZone).add(amount, unit).valueOf());
   }
 
@@ -94,7 +94,7 @@ export const DepartureDial = memo(({ origin, weather }: DepartureDialProps) => {
         <Chip
           text={t('planner.dial.now')}
           onPress={() => {
-            stopTurning();
+            stopMovement();
             setDeparture(null);
           }}
         />

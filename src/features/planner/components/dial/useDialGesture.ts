@@ -14,7 +14,7 @@ import type { EpochMs, TimeRange } from '../../../../domain/time/units';
 import { durationsMs } from '../../../../shared/theme';
 import { POINTS_PER_MS } from './dialScale';
 
-/** Points of movement that decide between turning the dial and dragging the sheet. */
+/** Points of movement that decide between moving the dial and dragging the sheet. */
 const ACTIVATION_DISTANCE = 6;
 const FAILURE_DISTANCE = 12;
 /** A slower release, in points per second, only snaps. */
@@ -31,7 +31,7 @@ function roundToStep(time: EpochMs): EpochMs {
 }
 
 interface DialGestureOptions {
-  /** The needle rests here while the user is not turning the dial. */
+  /** The needle rests here while the user is not moving the dial. */
   departure: EpochMs;
   /** The first and last dial value. */
   limits: TimeRange;
@@ -50,29 +50,29 @@ export function useDialGesture({
 }: DialGestureOptions) {
   const restTime = Math.min(Math.max(departure, start), end);
   const needleTime = useSharedValue(restTime);
-  const isTurning = useSharedValue(false);
-  const [turnedTime, setTurnedTime] = useState<EpochMs | null>(null);
+  const isMoving = useSharedValue(false);
+  const [movingTime, setMovingTime] = useState<EpochMs | null>(null);
 
   useEffect(() => {
-    if (!isTurning.get()) {
+    if (!isMoving.get()) {
       needleTime.set(withTiming(restTime, { duration: durationsMs.normal }));
     }
-  }, [restTime, isTurning, needleTime]);
+  }, [restTime, isMoving, needleTime]);
 
   const handleStep = useCallback(
     (time: EpochMs, previousTime: EpochMs) => {
-      if (isTurning.get()) {
-        setTurnedTime(time);
+      if (isMoving.get()) {
+        setMovingTime(time);
         onStep(time, previousTime);
       }
     },
-    [isTurning, onStep],
+    [isMoving, onStep],
   );
 
   useAnimatedReaction(
     () => roundToStep(needleTime.get()),
     (time, previousTime) => {
-      if (isTurning.get() && previousTime !== null && time !== previousTime) {
+      if (isMoving.get() && previousTime !== null && time !== previousTime) {
         scheduleOnRN(handleStep, time, previousTime);
       }
     },
@@ -81,7 +81,7 @@ export function useDialGesture({
   // Memoized, because a new gesture copies its worklets to the UI thread again.
   const gesture = useMemo(() => {
     function handleSettle(time: EpochMs) {
-      setTurnedTime(null);
+      setMovingTime(null);
       onSettle(time);
     }
 
@@ -90,18 +90,18 @@ export function useDialGesture({
       .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
       .failOffsetY([-FAILURE_DISTANCE, FAILURE_DISTANCE])
       .onBegin(() => {
-        if (isTurning.get()) {
+        if (isMoving.get()) {
           cancelAnimation(needleTime);
         }
       })
-      .onStart(() => isTurning.set(true))
+      .onStart(() => isMoving.set(true))
       .onChange(({ changeX }) =>
         needleTime.set(
           clamp(needleTime.get() - changeX / POINTS_PER_MS, start, end),
         ),
       )
       .onFinalize(({ velocityX }, wasActive) => {
-        if (!isTurning.get()) {
+        if (!isMoving.get()) {
           return;
         }
         const isFling = wasActive && Math.abs(velocityX) >= MIN_FLING_VELOCITY;
@@ -117,20 +117,20 @@ export function useDialGesture({
         needleTime.set(
           withTiming(target, { duration, easing: EASE_OUT }, isFinished => {
             if (isFinished) {
-              isTurning.set(false);
+              isMoving.set(false);
               scheduleOnRN(handleSettle, target);
             }
           }),
         );
       });
-  }, [start, end, isTurning, needleTime, onSettle]);
+  }, [start, end, isMoving, needleTime, onSettle]);
 
   /** Ends a fling without settling, so that a button can set the departure. */
-  function stopTurning() {
-    isTurning.set(false);
+  function stopMovement() {
+    isMoving.set(false);
     needleTime.set(withTiming(restTime, { duration: durationsMs.normal }));
-    setTurnedTime(null);
+    setMovingTime(null);
   }
 
-  return { gesture, needleTime, turnedTime, stopTurning };
+  return { gesture, needleTime, movingTime, stopMovement };
 }

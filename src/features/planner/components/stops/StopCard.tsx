@@ -18,6 +18,8 @@ const DWELL_OPTIONS_S = [
   ...[2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12].map(hours => hours * HOUR_S),
 ];
 
+const DWELL_WIDTH = 120;
+const COMPACT_DWELL_WIDTH = 84;
 /** The daily rest of a US truck driver. */
 const REST_S = 10 * HOUR_S;
 
@@ -62,15 +64,15 @@ export function StopCard({ stop, index, detail, offersRest }: StopCardProps) {
         />
       </View>
       <View style={styles.controls}>
-        <View style={styles.stepper}>
-          <Stepper
-            name={t('stops.dwell', { name })}
-            values={DWELL_OPTIONS_S}
-            value={stop.dwellS}
-            valueText={isCompact ? duration : t('planner.dwell', { duration })}
-            onChange={dwellS => setStopDwell(index, dwellS)}
-          />
-        </View>
+        <Stepper
+          name={t('stops.dwell', { name })}
+          values={DWELL_OPTIONS_S}
+          value={stop.dwellS}
+          valueText={isCompact ? duration : t('planner.dwell', { duration })}
+          minValueWidth={isCompact ? COMPACT_DWELL_WIDTH : DWELL_WIDTH}
+          onChange={dwellS => setStopDwell(index, dwellS)}
+        />
+
         <View style={styles.row}>
           <IconButton
             label={t('stops.moveEarlier', { name })}
@@ -110,8 +112,6 @@ const styles = StyleSheet.create({
     height: sizes.touchTarget,
   },
   texts: { flex: 1, paddingLeft: spacing.xs },
-  // A constant width keeps the buttons under the finger while the value changes.
-  stepper: { flexGrow: 1 },
   controls: {
     flexDirection: 'row',
     flexWrap: 'wrap',
