@@ -49,7 +49,7 @@ export function computeBubbles(
 ): Bubble[] {
   return weather.points.map(point => {
     const eta = getEta(point, departure);
-    const { measurements, ...conditions } = getConditions(
+    const conditions = getConditions(
       weather.forecasts[point.index],
       eta,
       point.bearingDeg,
@@ -60,10 +60,32 @@ export function computeBubbles(
       point.distanceFromStartM,
     ).filter(alert => isInEffectAt(alert, eta));
     const level = getBubbleLevel(conditions.level, alerts, eta);
+    const { measurements } = conditions;
+    // Spreading the three objects would cost more than the rest of this function.
     return {
-      ...point,
-      ...measurements,
-      ...conditions,
+      index: point.index,
+      lat: point.lat,
+      lon: point.lon,
+      distanceFromStartM: point.distanceFromStartM,
+      offsetS: point.offsetS,
+      dwellS: point.dwellS,
+      bearingDeg: point.bearingDeg,
+      roadName: point.roadName,
+      placeLabel: point.placeLabel,
+      tempC: measurements.tempC,
+      precipMmH: measurements.precipMmH,
+      precipProb: measurements.precipProb,
+      windKmh: measurements.windKmh,
+      gustKmh: measurements.gustKmh,
+      windDirDeg: measurements.windDirDeg,
+      weatherCode: measurements.weatherCode,
+      visibilityM: measurements.visibilityM,
+      isDay: measurements.isDay,
+      dataState: conditions.dataState,
+      fetchedAt: conditions.fetchedAt,
+      isComplete: conditions.isComplete,
+      crosswindKmh: conditions.crosswindKmh,
+      risks: conditions.risks,
       eta,
       iceRisk: conditions.risks.some(risk => risk.kind === 'ice'),
       alerts,
