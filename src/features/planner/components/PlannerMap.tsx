@@ -23,6 +23,7 @@ import type { MapSelection } from '../hooks/useSelection';
 const ROUTE_MARGIN = { top: 46, side: 44, bottom: 76 };
 /** The vertical margins shrink to this share of the map between the panels. */
 const MAX_MARGIN_RATIO = 0.6;
+const MIN_VISIBLE_HEIGHT = 40;
 const BUTTON_ROW_WIDTH = 2 * sizes.touchTarget + spacing.sm + spacing.md;
 
 function getCameraPadding(
@@ -31,7 +32,11 @@ function getCameraPadding(
   bottomInset: number,
 ): MapPadding {
   const { top, side, bottom } = ROUTE_MARGIN;
-  const visibleHeight = mapHeight - topInset - bottomInset;
+  // With large text the panels can cover the whole map, and a camera needs some area.
+  const visibleHeight = Math.max(
+    mapHeight - topInset - bottomInset,
+    MIN_VISIBLE_HEIGHT,
+  );
   const scale = Math.min(
     1,
     (visibleHeight * MAX_MARGIN_RATIO) / (top + bottom),
@@ -40,7 +45,7 @@ function getCameraPadding(
     top: topInset + top * scale,
     // A reduced bottom margin does not clear the buttons, so the route keeps left of them.
     right: scale < 1 ? BUTTON_ROW_WIDTH : side,
-    bottom: bottomInset + bottom * scale,
+    bottom: mapHeight - topInset - visibleHeight + bottom * scale,
     left: side,
   };
 }

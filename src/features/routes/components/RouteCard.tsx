@@ -91,10 +91,8 @@ export function RouteCard({ route, onPress, onDelete }: RouteCardProps) {
         <>
           <HazardStrip strip={strip} />
           <View style={styles.texts}>
-            <View style={styles.row}>
-              <AppText variant="caption" style={styles.grow}>
-                {headline}
-              </AppText>
+            <View style={styles.wrappingRow}>
+              <AppText variant="caption">{headline}</AppText>
               <AppText
                 variant="caption"
                 color={isRefreshing ? colors.accent : colors.textSecondary}
@@ -115,6 +113,12 @@ export function RouteCard({ route, onPress, onDelete }: RouteCardProps) {
 const styles = StyleSheet.create({
   card: { ...surfaces.card, gap: spacing.md, padding: spacing.lg },
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
+  wrappingRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
   grow: { flex: 1 },
   texts: { gap: spacing.xs },
 });

@@ -5,7 +5,7 @@ import type { Place } from '../../../../domain/route/types';
 import { AppText } from '../../../../shared/components/AppText';
 import { Touchable } from '../../../../shared/components/Touchable';
 import { formatEndpoints } from '../../../../shared/format/createFormatter';
-import { colors, sizes } from '../../../../shared/theme';
+import { colors, sizes, spacing } from '../../../../shared/theme';
 
 interface EndpointSummaryProps {
   origin: Place;
@@ -42,5 +42,11 @@ export function EndpointSummary({
 }
 
 const styles = StyleSheet.create({
-  summary: { flex: 1, justifyContent: 'center', minHeight: sizes.touchTarget },
+  summary: {
+    flex: 1,
+    justifyContent: 'center',
+    minHeight: sizes.touchTarget,
+    paddingVertical: spacing.xxs,
+    paddingLeft: spacing.xs,
+  },
 });

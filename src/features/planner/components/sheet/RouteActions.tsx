@@ -27,7 +27,8 @@ export const RouteActions = memo(({ route, weather }: RouteActionsProps) => {
   const startTrip = useStartTrip();
   const { openDirections } = useExternalApps();
   const [isNaming, setIsNaming] = useState(false);
-  const buttonStyle = useIsCompact() && styles.compactButton;
+  const isCompact = useIsCompact();
+  const buttonStyle = isCompact && styles.compactButton;
   const { itinerary } = route;
 
   async function savePlan(name: string): Promise<boolean> {
@@ -47,7 +48,7 @@ export const RouteActions = memo(({ route, weather }: RouteActionsProps) => {
         style={buttonStyle}
       />
       <Button
-        icon="navigation"
+        icon={isCompact ? undefined : 'navigation'}
         label={t('planner.actions.startTrip')}
         onPress={() =>
           startTrip({ route, weather, routeId: savedRoute?.id ?? null })
