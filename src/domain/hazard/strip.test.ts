@@ -1,4 +1,5 @@
 import {
+  buildAlert,
   buildForecast,
   buildRoute,
   buildWeather,
@@ -49,4 +50,16 @@ test('resampling widens a short hazard to one cell', () => {
     startM: 500,
     endM: 600,
   });
+});
+
+test('a warning that starts between two bubbles colours that stretch too', () => {
+  const ranges = [{ startM: 30_000, endM: 60_000 }];
+  const crossings = [{ alert: buildAlert(), ranges }];
+  const weather = buildWeather(buildRoute([0, 100]), undefined, { crossings });
+  expect(buildForecast(weather).stretchLevels).toEqual([
+    'none',
+    'danger',
+    'danger',
+    'none',
+  ]);
 });

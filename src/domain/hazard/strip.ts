@@ -12,7 +12,7 @@ export interface StripSegment extends DistanceRange {
 /**
  * The level of the road from each bubble to the next: that of its first
  * bubble, raised by a stop or destination at its end and by an alert that
- * lies wholly inside it.
+ * starts inside it.
  */
 export function getStretchLevels(
   bubbles: Bubble[],
@@ -24,9 +24,9 @@ export function getStretchLevels(
       ? displayLevel
       : getWorseLevel(displayLevel, end.displayLevel);
   });
-  for (const { firstBubble, endM, level, alert } of hazards) {
+  for (const { firstBubble, level, alert } of hazards) {
     const { index } = firstBubble;
-    if (alert && endM < bubbles[index + 1]?.distanceFromStartM) {
+    if (alert && index < levels.length) {
       levels[index] = getWorseLevel(levels[index], level);
     }
   }
