@@ -18,12 +18,14 @@ function buildWidget({
   weather = buildWeather(SAMPLED_ROUTE),
   lastDeparture = NOW,
   now = NOW,
+  tripDays = [],
 } = {}) {
   const route = {
     ...SAMPLED_ROUTE.itinerary,
     id: 'route-1',
     name: 'Work run',
     lastDeparture,
+    tripDays,
   };
   return buildWidgetRoute(
     { route, weather, vehicleType: 'sedan', format },
@@ -161,4 +163,11 @@ test('an official alert shows although the forecast failed', () => {
     headline: 'High Wind Warning at km 40',
     noticeText: 'Incomplete forecast',
   });
+});
+
+test('a route with a multi-day plan says that its overnight stops are left out', () => {
+  const widget = buildWidget({ tripDays: [{ dayIndex: 0 }, { dayIndex: 1 }] });
+  expect(widget.entries[0].noticeText).toBe(
+    'Forecast leaves out overnight stops',
+  );
 });

@@ -30,7 +30,7 @@ import {
 } from '../../shared/format/nextDepartureTexts';
 import {
   getSummaryLevelText,
-  listSummaryNotices,
+  listSavedRouteNotices,
 } from '../../shared/format/summaryTexts';
 import { buildRouteLink } from '../../shared/navigation';
 import { toSurfaceStrip } from './toSurfaceStrip';
@@ -88,7 +88,8 @@ function buildEntry(
     departureText: describeNextDeparture(format, route, startsAt),
     temperatureText:
       temperatureRange && format.formatTemperatureRange(temperatureRange),
-    noticeText: joinDetails(...listSummaryNotices(format, summary)) || null,
+    noticeText:
+      joinDetails(...listSavedRouteNotices(format, route, summary)) || null,
     updatedText: format.t('surfaces.updated', {
       weekday: format.formatWeekday(updatedAt),
       time: format.formatClockTime(updatedAt),

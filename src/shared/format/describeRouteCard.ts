@@ -9,7 +9,7 @@ import {
   describeOffline,
   describeSummary,
   getSummaryLevelText,
-  listSummaryNotices,
+  listSavedRouteNotices,
 } from './summaryTexts';
 
 export interface RouteCardContent {
@@ -72,7 +72,7 @@ export function describeRouteCard(
         : format.formatDayAndTime(departure, route.origin, now),
     notices: compact([
       isOnline ? ageText : describeOffline(format, summary, now),
-      ...listSummaryNotices(format, summary),
+      ...listSavedRouteNotices(format, route, summary),
     ]),
   };
   if (!isOutOfDate) {

@@ -1,5 +1,6 @@
 import { compact } from 'es-toolkit';
 import type { ForecastSummary } from '../../domain/forecast/routeForecast';
+import type { Route } from '../../domain/route/types';
 import type { EpochMs } from '../../domain/time/units';
 import { type Formatter, joinDetails } from './createFormatter';
 import { describeHazard } from './hazardTexts';
@@ -51,6 +52,18 @@ export function listSummaryNotices(
   return compact([
     isIncomplete && t(incompleteKey),
     alertCheckState !== 'checked' && t(`weather.alertCheck.${alertCheckState}`),
+  ]);
+}
+
+/** `listSummaryNotices` for a saved route, whose summary leaves out the overnight stops of its plan. */
+export function listSavedRouteNotices(
+  format: Formatter,
+  route: Route,
+  summary: ForecastSummary,
+): string[] {
+  return compact([
+    ...listSummaryNotices(format, summary),
+    route.tripDays.length > 1 && format.t('weather.withoutOvernights'),
   ]);
 }
 
