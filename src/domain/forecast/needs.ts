@@ -43,13 +43,15 @@ export function listDialNeeds(
   const lastArrival =
     Math.max(now + DIAL_RANGE_MS, departure) +
     getTravelTimeS(points) * SECOND_MS;
-  return listRangeNeeds(points, {
-    start:
-      departure < currentHour
-        ? Math.min(departure, currentHour - DIAL_RANGE_MS)
-        : currentHour,
-    // Whole days, so that a new stop or a longer dwell rarely needs a request.
-    end: ceilTime(lastArrival + HOUR_MS, DAY_MS),
+  const firstDeparture =
+    departure < currentHour
+      ? Math.min(departure, currentHour - DIAL_RANGE_MS)
+      : currentHour;
+  // Whole days, so that a new stop or another dwell rarely needs a request.
+  const end = ceilTime(lastArrival + HOUR_MS, DAY_MS);
+  return points.map(point => {
+    const start = firstDeparture + floorTime(point.offsetS * SECOND_MS, DAY_MS);
+    return { point, range: { start, end }, maxAgeMs: REFRESH_AGE_MS };
   });
 }
 
