@@ -14,6 +14,7 @@ import { serveRadarTiles } from './map/serveRadarTiles';
 import type { Scenario } from './Scenario';
 
 const PERMISSION_KEY = 'preview.locationPermission';
+const ENTITLEMENT_KEY = 'preview.isEntitled';
 
 interface PreviewServices {
   fakes: FakeServices;
@@ -56,6 +57,14 @@ function persistLocationPermission({ location }: FakeServices) {
   );
 }
 
+/** Keeps the entitlement across a reload, as a store account keeps a purchase. */
+function persistEntitlement({ billing }: FakeServices) {
+  billing.setEntitlement(sessionStorage.getItem(ENTITLEMENT_KEY) === 'true');
+  billing.store.subscribe(({ isEntitled }) =>
+    sessionStorage.setItem(ENTITLEMENT_KEY, String(isEntitled)),
+  );
+}
+
 /** A scenario has a stopped clock, storage in memory and no live adapter. */
 export async function createPreviewServices(
   scenario: Scenario | null,
@@ -68,6 +77,7 @@ export async function createPreviewServices(
   const fakes = createSampleFakes(Date.now());
   runClock(fakes);
   persistLocationPermission(fakes);
+  persistEntitlement(fakes);
   const services = { ...fakes, storage: createBrowserStorage() };
   return IS_LIVE
     ? { fakes, services: { ...services, ...createLiveServices() } }

@@ -21,6 +21,25 @@ test('a free user gets the purchase sheet, keeps Planner, and reaches Compare by
   await expect(page.getByRole('radio', { name: /^via I-70/ })).toBeVisible();
 });
 
+test('a purchase is kept after a reload', async ({ page }) => {
+  const getButton = (name: string | RegExp) =>
+    page.getByRole('button', { name, exact: true });
+  await openPreview(page);
+  await page.getByRole('radio', { name: 'Truck' }).click();
+  await getButton('Continue').click();
+  await getButton('Continue').click();
+  await getButton('Not now').click();
+  await getButton('Settings').click();
+  await getButton(/^Get Milecast Pro/).click();
+  await getButton(/^Get Pro/).click();
+  await expect(page.getByText('Milecast Pro is active')).toBeVisible();
+
+  await openPreview(page);
+  await getButton('Settings').click();
+
+  await expect(page.getByText('Milecast Pro is active')).toBeVisible();
+});
+
 test('tapping the chart selects that departure', async ({ page }) => {
   await openPreview(page, 'best-departure-result');
   await page
