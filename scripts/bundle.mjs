@@ -33,6 +33,7 @@ function buildBundle(platform) {
     '--entry-file=index.js',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${bundlePath}.map`,
+    `--assets-dest=${OUTPUT_DIRECTORY}/${platform}-assets`,
   );
   runCommand(
     `node_modules/hermes-compiler/hermesc/${HERMESC_PATHS[process.platform]}`,
