@@ -7,6 +7,8 @@ const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'];
 
 for (const { name, isLandscape } of listScenarios()) {
   test(`${name} has no WCAG A or AA violation`, async ({ page }) => {
+    // Text that is fading in or out would fail the contrast rule.
+    await page.emulateMedia({ reducedMotion: 'reduce' });
     await emulatePhone(page, LARGE_PHONE, isLandscape);
     await openPreview(page, name);
 
