@@ -115,3 +115,12 @@ div.map-marker,
 .map-marker > * {
   pointer-events: none;
 }
+
+/*
+ * A covered screen keeps its layout, as on a phone. The web stack hides it with
+ * `display: none`, and a sheet measured at height 0 moves to its first snap point.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

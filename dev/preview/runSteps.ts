@@ -46,7 +46,7 @@ function findElement(
       [...document.querySelectorAll<HTMLElement>(selector)].findLast(
         element =>
           hasName(element, name) &&
-          element.checkVisibility() &&
+          element.checkVisibility({ visibilityProperty: true }) &&
           !element.closest('[aria-disabled="true"]'),
       ),
     `an enabled element named ${name}`,

@@ -118,6 +118,20 @@ test('dragging the sheet up reveals the hazards', async ({ page }) => {
   await expect(page.getByText(/hazards in driving order/)).toBeInViewport();
 });
 
+test('the sheet still shows its actions after a stop is added', async ({
+  page,
+}) => {
+  await openPreview(page, 'planner-hazards');
+
+  await getButton(page, 'Add stop').click();
+  await choosePlace(page, 'Search for a stop', 'Laramie', 'Laramie, WY');
+  await expect(page.getByText('10 min stop').last()).toBeVisible();
+  await getButton(page, 'Done').click();
+
+  await expect(page.getByText(/1 stop · arrive/)).toBeInViewport();
+  await expect(getButton(page, 'Start trip')).toBeInViewport({ ratio: 1 });
+});
+
 test('dragging a stop by its handle reorders the stops', async ({ page }) => {
   await openPreview(page, 'stops-list');
   const secondHandle = page.getByTestId('drag-handle-1');
