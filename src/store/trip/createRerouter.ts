@@ -79,7 +79,7 @@ export function createRerouter(
     return listRemainingStops(route, tracking.progress);
   }
 
-  async function reroute(): Promise<void> {
+  async function rerouteTrip(): Promise<void> {
     const result = await requestRoute(listStops());
     const now = clock.getTime();
     // An attempt while offline reaches no server, so it needs no backoff.
@@ -107,7 +107,7 @@ export function createRerouter(
         !lastOrigin || getDistanceM(lastOrigin, getOrigin()) > MATCH_RADIUS_M;
       const isDue = Math.abs(now - attemptedAt) >= delayMs;
       if (!pendingRequest && isDue && hasMoved) {
-        reroute();
+        rerouteTrip();
       }
     },
 
